@@ -1,0 +1,24 @@
+// Bundled apart from the page script, and sent only to posts that are to be dark.
+import { disable, enable, setFetchMethod } from 'darkreader';
+
+import { DARK_PAGE } from '../../page-options';
+
+export function turnOn(): void {
+  // A stylesheet that CORS keeps from us is left to the repair pass: the app fetches nothing for a page.
+  setFetchMethod((url) => fetch(url, { credentials: 'omit' }));
+  enable(
+    { darkSchemeBackgroundColor: DARK_PAGE.background, darkSchemeTextColor: DARK_PAGE.text },
+    {
+      ignoreImageAnalysis: ['*'],
+      invert: [],
+      css: '',
+      ignoreInlineStyle: [],
+      ignoreCSSUrl: [],
+      disableStyleSheetsProxy: false,
+    },
+  );
+}
+
+export function turnOff(): void {
+  disable();
+}
