@@ -1,0 +1,85 @@
+import { DEAL_BOARDS, findBoard, type Board } from '@kkachi/contract/catalogue';
+import { feedItemSchema, type FeedItem } from '@kkachi/contract/feed';
+import { MINUTE_MS } from '@kkachi/contract/limits';
+import { isInAlertWindow } from '@kkachi/contract/match';
+
+import { refusal, valid } from './refusal';
+
+export const emissionSchema = feedItemSchema.partial();
+export type Emission = Partial<FeedItem>;
+
+const FIRST_POST_NUMBER = 500_000;
+
+/** What the sites would list. */
+export class MemoryBoards {
+  readonly failing = new Set<string>();
+  private readonly posts = new Map<string, FeedItem[]>();
+  private lastNumber = FIRST_POST_NUMBER;
+
+  /** In the order of the board's list. */
+  items(boardId: string): FeedItem[] {
+    return this.posts.get(boardId) ?? [];
+  }
+
+  /** The posts that can still cause an alert, newest first. */
+  recentDeals(boardIds: readonly string[]): FeedItem[] {
+    return DEAL_BOARDS.filter((board) => boardIds.includes(board.id))
+      .flatMap((board) => this.items(board.id))
+      .filter((post) => isInAlertWindow(post.postedAt, Date.now()))
+      .sort((a, b) => Date.parse(b.postedAt) - Date.parse(a.postedAt));
+  }
+
+  emit(emission: Emission): FeedItem {
+    const board = this.board(emission.boardId ?? DEAL_BOARDS[0]!.id);
+    const listed = this.items(board.id);
+    const index = listed.findIndex((post) =>
+      emission.id ? post.id === emission.id : post.title === emission.title,
+    );
+    const post = valid(feedItemSchema, { ...(listed[index] ?? this.blankPost(board)), ...emission });
+    this.posts.set(board.id, index < 0 ? [post, ...listed] : listed.with(index, post));
+    return post;
+  }
+
+  fill(boardId: string, count: number, describe?: (index: number) => Emission): FeedItem[] {
+    const board = this.board(boardId);
+    const listed = this.items(boardId);
+    const older = Array.from({ length: count }, (_, index) => {
+      const row = listed.length + index + 1;
+      const postedAt = new Date(Date.now() - row * MINUTE_MS).toISOString();
+      const emission = { title: `Post ${row}`, postedAt, ...describe?.(index) };
+      return valid(feedItemSchema, { ...this.blankPost(board), ...emission });
+    });
+    this.posts.set(boardId, [...listed, ...older]);
+    return older;
+  }
+
+  clear(): void {
+    this.posts.clear();
+    this.failing.clear();
+  }
+
+  private board(boardId: string): Board {
+    const board = findBoard(boardId);
+    if (!board) throw refusal('invalid_request', `${boardId} is not in the catalogue`);
+    return board;
+  }
+
+  private blankPost(board: Board): Emission {
+    const number = String(++this.lastNumber);
+    const url = new URL(board.url);
+    url.searchParams.set('no', number);
+    return {
+      boardId: board.id,
+      id: `${board.siteId}:${number}`,
+      url: url.href,
+      author: 'magpie',
+      postedAt: new Date().toISOString(),
+      upvotes: 0,
+      comments: 0,
+      thumbnailUrl: null,
+      adult: false,
+      ended: false,
+      spoiler: false,
+    };
+  }
+}
