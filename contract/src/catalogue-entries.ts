@@ -36,7 +36,7 @@ export const SITE_ENTRIES = {
     boards: [
       { key: 'ppomppu', name: '뽐뿌게시판', deals: true },
       { key: 'ppomppu4', name: '해외뽐뿌', deals: true },
-      { key: 'hot', name: 'HOT 게시글' },
+      { key: 'hot', name: 'HOT 게시글', url: 'https://www.ppomppu.co.kr/hot.php', searchable: false },
       { key: 'humor', name: '유머/감동' },
       { key: 'freeboard', name: '자유게시판' },
       { key: 'car', name: '자동차포럼' },
@@ -50,6 +50,7 @@ export const SITE_ENTRIES = {
     initial: '클',
     domains: ['clien.net'],
     boardUrl: (key) => `https://m.clien.net/service/board/${key}`,
+    // robots.txt bars every address with a query.
     searchable: false,
     boards: [
       { key: 'jirum', name: '알뜰구매', deals: true },
@@ -68,11 +69,18 @@ export const SITE_ENTRIES = {
     koreanName: '루리웹',
     initial: '루',
     domains: ['ruliweb.com'],
-    boardUrl: (key) => `https://m.ruliweb.com/market/board/${key}`,
+    boardUrl: (key) => `https://m.ruliweb.com/${key.replace('_', '/')}`,
+    // robots.txt bars its search parameters.
     searchable: false,
     boards: [
-      { key: '1020', name: '핫딜', deals: true },
+      { key: '1020', name: '핫딜', deals: true, url: 'https://m.ruliweb.com/market/board/1020' },
+      { key: 'best_all', name: '전체 베스트' },
       { key: 'best_humor', name: '유머 베스트' },
+      { key: 'best_humor_only', name: '유머만 베스트' },
+      { key: 'best_game', name: '게임 베스트' },
+      { key: 'best_hobby', name: '취미 베스트' },
+      { key: 'best_userinfo', name: '정보 베스트' },
+      { key: '300143', name: '유머 게시판', url: 'https://m.ruliweb.com/community/board/300143' },
     ],
   },
   quasarzone: {
@@ -81,6 +89,7 @@ export const SITE_ENTRIES = {
     initial: '퀘',
     domains: ['quasarzone.com'],
     boardUrl: (key) => `https://quasarzone.com/bbs/${key}`,
+    // Its only known search form needs a session token.
     searchable: false,
     boards: [{ key: 'qb_saleinfo', name: '지름/할인정보', deals: true }],
   },
@@ -93,6 +102,8 @@ export const SITE_ENTRIES = {
     searchable: true,
     boards: [
       { key: 'hotdeal', name: '핫딜 채널', deals: true },
+      { key: 'live', name: '베스트 라이브' },
+      { key: 'headline', name: '개념글 모음' },
       { key: 'singbung', name: '싱글벙글' },
     ],
   },
@@ -136,6 +147,7 @@ export const SITE_ENTRIES = {
     initial: 'Oz',
     domains: ['ozbargain.com.au'],
     boardUrl: (key) => `https://www.ozbargain.com.au/${key}`,
+    // robots.txt bars /search/.
     searchable: false,
     boards: [{ key: 'deals', name: 'New deals', deals: true }],
   },
@@ -146,7 +158,12 @@ export const SITE_ENTRIES = {
     domains: ['dcinside.com'],
     boardUrl: (key) => `https://m.dcinside.com/board/${key}`,
     searchable: true,
-    boards: [{ key: 'dcbest', name: '실시간 베스트' }],
+    boards: [
+      { key: 'dcbest', name: '실시간 베스트' },
+      { key: 'programming', name: '프로그래밍' },
+      { key: 'rlike', name: '로그라이크' },
+      { key: 'mf', name: '남자패션' },
+    ],
   },
   theqoo: {
     name: 'Theqoo',
@@ -156,7 +173,14 @@ export const SITE_ENTRIES = {
     boardUrl: (key) => `https://theqoo.net/${key}`,
     searchable: false,
     lacks: ['upvotes'],
-    boards: [{ key: 'hot', name: 'HOT' }],
+    boards: [
+      { key: 'hot', name: 'HOT' },
+      { key: 'square', name: '스퀘어' },
+      { key: 'talk', name: '일상토크' },
+      { key: 'ktalk', name: '케이돌토크' },
+      { key: 'dyb', name: '드영배' },
+      { key: 'beauty', name: '뷰티' },
+    ],
   },
   bobaedream: {
     name: 'Bobaedream',
@@ -165,7 +189,14 @@ export const SITE_ENTRIES = {
     domains: ['bobaedream.co.kr'],
     boardUrl: (key) => `https://www.bobaedream.co.kr/list?code=${key}`,
     searchable: true,
-    boards: [{ key: 'best', name: '베스트글' }],
+    boards: [
+      { key: 'best', name: '베스트글' },
+      { key: 'freeb', name: '자유게시판' },
+      { key: 'strange', name: '유머게시판' },
+      { key: 'humor', name: '신유머/이슈' },
+      { key: 'accident', name: '교통사고·블박' },
+      { key: 'cnews', name: '자동차뉴스/토론' },
+    ],
   },
   todayhumor: {
     name: 'TodayHumor',
@@ -174,14 +205,20 @@ export const SITE_ENTRIES = {
     domains: ['todayhumor.co.kr'],
     boardUrl: (key) => `https://m.todayhumor.co.kr/list.php?table=${key}`,
     searchable: true,
-    boards: [{ key: 'bestofbest', name: '베오베' }],
+    boards: [
+      { key: 'bestofbest', name: '베오베' },
+      { key: 'humorbest', name: '베스트' },
+      { key: 'humordata', name: '유머자료' },
+      { key: 'freeboard', name: '자유' },
+      { key: 'sisa', name: '시사' },
+    ],
   },
   inven: {
     name: 'Inven',
     koreanName: '인벤',
     initial: '인',
     domains: ['inven.co.kr'],
-    boardUrl: (key) => `https://${key}.inven.co.kr/`,
+    boardUrl: () => 'https://hot.inven.co.kr/',
     searchable: false,
     boards: [{ key: 'hot', name: '핫벤' }],
   },
@@ -192,7 +229,11 @@ export const SITE_ENTRIES = {
     domains: ['instiz.net'],
     boardUrl: (key) => `https://www.instiz.net/${key}`,
     searchable: true,
-    boards: [{ key: 'pt', name: '이슈' }],
+    boards: [
+      { key: 'pt', name: '이슈' },
+      { key: 'name', name: '일상' },
+      { key: 'name_enter', name: '연예' },
+    ],
   },
   humoruniv: {
     name: 'Humoruniv',
@@ -210,7 +251,13 @@ export const SITE_ENTRIES = {
     domains: ['dogdrip.net'],
     boardUrl: (key) => `https://www.dogdrip.net/${key}`,
     searchable: true,
-    boards: [{ key: 'dogdrip', name: '개드립' }],
+    boards: [
+      { key: 'dogdrip', name: '개드립' },
+      { key: 'userdog', name: '유저 개드립' },
+      { key: 'doc', name: '읽을 거리 판' },
+      { key: 'computer', name: '컴퓨터 판' },
+      { key: 'stock', name: '주식 판' },
+    ],
   },
   etoland: {
     name: 'Etoland',
@@ -226,7 +273,7 @@ export const SITE_ENTRIES = {
     koreanName: '긱뉴스',
     initial: 'G',
     domains: ['hada.io'],
-    boardUrl: (key) => `https://${key}.hada.io/`,
+    boardUrl: () => 'https://news.hada.io/',
     searchable: false,
     lacks: ['upvotes', 'comments'],
     boards: [{ key: 'news', name: 'News' }],
@@ -236,7 +283,7 @@ export const SITE_ENTRIES = {
     koreanName: '해커뉴스',
     initial: 'Y',
     domains: ['news.ycombinator.com'],
-    boardUrl: (key) => `https://news.ycombinator.com/${key}`,
+    boardUrl: () => 'https://news.ycombinator.com/',
     searchable: false,
     boards: [{ key: 'front', name: 'Front page' }],
   },
