@@ -1,0 +1,33 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { followAppEvents } from '@/lib/store/follow-app-events';
+import { useAppStore } from '@/lib/store/hooks';
+import { useTheme } from '@/theme/use-theme';
+
+import { SystemColors } from './SystemColors';
+
+/** The screens, and all that runs while they show. Rendered only once the store is open. */
+export function RootStack(): ReactNode {
+  const store = useAppStore();
+  const { scheme, colors } = useTheme();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+
+  useEffect(() => followAppEvents(store), [store]);
+
+  // The navigator paints its own ground between screens, white unless told otherwise.
+  const navigationTheme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page, card: colors.card } };
+  }, [scheme, colors]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <SystemColors />
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </ThemeProvider>
+  );
+}

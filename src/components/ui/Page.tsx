@@ -1,0 +1,28 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+
+import { useTheme } from '@/theme/use-theme';
+
+import { useContentStyle } from './use-content-style';
+
+/** The ground of a screen. */
+export function Page({ style, ...rest }: ViewProps): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[{ flex: 1, backgroundColor: colors.page }, style]} {...rest} />;
+}
+
+/** A scrolling column of cards under a header. */
+export function PageScroll({
+  contentContainerStyle,
+  ...rest
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  const { space } = useTheme();
+  const content = useContentStyle();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[content, { flexGrow: 1, gap: space.medium }, contentContainerStyle]}
+      {...rest}
+    />
+  );
+}

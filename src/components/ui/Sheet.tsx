@@ -1,0 +1,142 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS } from '@/theme/measures';
+import { themedStyles } from '@/theme/use-theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useContentStyle } from './use-content-style';
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  closeLabel: string;
+  /** Drawn above the navigator, so it cannot use the hooks of the screen that opened it. */
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const content = useContentStyle();
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const modal = useRef<BottomSheetModal>(null);
+  // Dismissing a modal that is not presented would block it from ever opening again.
+  const isPresented = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) modal.current?.present();
+    else if (isPresented.current) modal.current?.dismiss();
+    isPresented.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  function handleDismiss(): void {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      onDismiss={handleDismiss}
+      maxDynamicContentSize={(height - top) * 0.88}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // By default the whole sheet is one element, and a screen reader cannot reach its rows.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[content, styles.body]}
+        >
+          <View style={styles.heading}>
+            <AppText role="heading" aria-level={2} size="title" weight="bold" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={closeLabel} onPress={() => onClose()} style={styles.close} />
+          </View>
+          {subtitle !== undefined && (
+            <AppText size="label" color="muted" style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop({ style, ...rest }: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...rest}
+      style={[style, styles.scrim]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    width: 44,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: space.small,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.track,
+  },
+  body: { paddingTop: 0 },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  close: { marginRight: -space.small },
+  subtitle: { marginBottom: space.small },
+}));

@@ -1,0 +1,67 @@
+import type { Translation } from '../translation';
+
+export const en = {
+  appName: 'Kkachi',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clear: 'Clear',
+  done: 'Done',
+  undo: 'Undo',
+  retry: 'Retry',
+  loading: 'Loading',
+  offline: 'Offline',
+  ended: 'Ended',
+  openSettings: 'Open settings',
+  upvotes_one: '{{count, number}} upvote',
+  upvotes_other: '{{count, number}} upvotes',
+  comments_one: '{{count, number}} comment',
+  comments_other: '{{count, number}} comments',
+  tabs: {
+    boards: 'Boards',
+    alerts: 'Alerts',
+    bookmarks: 'Bookmarks',
+    settings: 'Settings',
+    withUnread: '{{tab}}, {{count, number}} unread',
+  },
+  time: { now: 'just now', minutes: '{{count}} min ago', hours: '{{count}} h ago', days: '{{count}} d ago' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Kkachi could not show this screen. Your boards, alerts and bookmarks are safe.',
+  },
+  missing: {
+    title: 'Nothing here',
+    message: 'This link leads to no screen in Kkachi.',
+    home: 'Go to Boards',
+  },
+} as const;
+
+export const ko: Translation<typeof en> = {
+  appName: '까치',
+  back: '뒤로',
+  cancel: '취소',
+  close: '닫기',
+  clear: '지우기',
+  done: '완료',
+  undo: '되돌리기',
+  retry: '다시 시도',
+  loading: '불러오는 중',
+  offline: '오프라인',
+  ended: '종료',
+  openSettings: '설정 열기',
+  upvotes_other: '추천 {{count, number}}',
+  comments_other: '댓글 {{count, number}}',
+  tabs: {
+    boards: '게시판',
+    alerts: '알림',
+    bookmarks: '북마크',
+    settings: '설정',
+    withUnread: '{{tab}}, 안 읽음 {{count, number}}개',
+  },
+  time: { now: '방금 전', minutes: '{{count}}분 전', hours: '{{count}}시간 전', days: '{{count}}일 전' },
+  crash: {
+    title: '문제가 생겼어요',
+    message: '화면을 표시하지 못했어요. 게시판, 알림, 북마크는 그대로 있어요.',
+  },
+  missing: { title: '없는 화면이에요', message: '까치에서 열 수 없는 링크예요.', home: '게시판으로 가기' },
+};

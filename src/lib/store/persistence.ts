@@ -1,0 +1,118 @@
+import type { Reducer, Store, UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
+
+import { reportAs } from '@/lib/report';
+
+import { loadSlices, type LoadedSlices } from './load-slices';
+import { removeTexts } from './rows';
+import { allDataDeleted } from './shared-actions';
+import { createSliceWriter } from './slice-writer';
+import { saveSettled, storeOpened, storeUnreadable } from './storage-slice';
+import { STORAGE_PREFIX } from './stored-slice';
+import { SLICE_NAMES, STORED_SLICES, type SliceName, type StoredReducers } from './stored-slices';
+
+/**
+ * Keeps the stored slices on the phone. Left alone, redux-persist answers a failed read by writing
+ * defaults over it and hides failed writes. So it starts only once everything has been read, and
+ * writes through a writer that reports refusals.
+ */
+export class Persistence {
+  private readonly writer = createSliceWriter();
+  private loaded: LoadedSlices['states'] = new Map();
+  private persistor: Persistor | undefined;
+  private rehydrated: Promise<void> | undefined;
+  private isWritable = false;
+
+  private readonly storage: Storage = {
+    getItem: async (name: SliceName) => this.loaded.get(name),
+    setItem: async (name: SliceName, { _persist, ...state }: Record<string, unknown>) => {
+      if (!this.isWritable) return;
+      this.writer.stage(name, state);
+      this.save().catch(reportAs('Could not save'));
+    },
+    removeItem: (name: SliceName) => removeTexts([STORAGE_PREFIX + name]),
+  };
+
+  readonly reducers = Object.fromEntries(
+    SLICE_NAMES.map((name) => [name, this.persisted(name)]),
+  ) as StoredReducers;
+
+  constructor(private readonly getStore: () => Store) {}
+
+  /** Loads the store if nobody has yet. False when user data cannot be read; call again to retry. */
+  async open(): Promise<boolean> {
+    const loaded = this.rehydrated ? null : await loadSlices();
+    if (loaded?.unreadable.length && !this.rehydrated) {
+      this.getStore().dispatch(storeUnreadable());
+      return false;
+    }
+    if (loaded) this.rehydrated ??= this.start(loaded);
+    await this.rehydrated;
+    return true;
+  }
+
+  /**
+   * Opens with whatever can be read, after the person has agreed to give up the rest. `refill` runs
+   * before anything else sees the store, so that the gaps never reach the relay.
+   */
+  async openAnyway(refill?: () => void): Promise<void> {
+    const loaded = await loadSlices();
+    await (this.rehydrated ??= this.start(loaded, refill));
+  }
+
+  /** Resolves once all user data is in storage, and rejects if storage refuses it. */
+  async saveNow(): Promise<void> {
+    if (!this.isWritable) throw new Error('The store is not open');
+    await this.persistor?.flush();
+    await this.save();
+  }
+
+  /** Dispatches a change that is in storage already. Writing it back could undo a newer one. */
+  withoutSaving(action: UnknownAction): void {
+    if (!this.isWritable) return;
+    void this.persistor?.flush();
+    this.isWritable = false;
+    this.getStore().dispatch(action);
+    void this.persistor?.flush();
+    this.isWritable = true;
+  }
+
+  private persisted(name: SliceName): Reducer {
+    const reducer = STORED_SLICES[name].reducer as Reducer;
+    const config = {
+      key: name,
+      keyPrefix: '',
+      storage: this.storage,
+      timeout: 0,
+      serialize: false,
+      deserialize: false,
+    };
+    return persistReducer(config, (state, action) =>
+      reducer(allDataDeleted.match(action) ? undefined : state, action),
+    );
+  }
+
+  private async start({ states, unreadable }: LoadedSlices, refill?: () => void): Promise<void> {
+    const store = this.getStore();
+    this.loaded = states;
+    await new Promise<void>((resolve) => {
+      this.persistor = persistStore(store, null, resolve);
+    });
+    // Discards redux-persist's rewrite of all that it has just read.
+    await this.persistor?.flush();
+    this.isWritable = true;
+    refill?.();
+    for (const name of unreadable) void this.storage.setItem(name, store.getState()[name]);
+    store.dispatch(storeOpened());
+  }
+
+  private async save(): Promise<void> {
+    try {
+      await this.writer.save();
+      this.getStore().dispatch(saveSettled({ failed: false }));
+    } catch (error) {
+      this.getStore().dispatch(saveSettled({ failed: true }));
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,18 @@
+import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
+
+import { relayApi } from '@/lib/relay/relay-api';
+
+import { storageSlice } from './storage-slice';
+import type { StoredReducers, StoredState } from './stored-slices';
+
+/** Slices that last only as long as the app runs. */
+const sessionReducers = {
+  [relayApi.reducerPath]: relayApi.reducer,
+  storage: storageSlice.reducer,
+};
+
+export type RootState = StoredState & StateFromReducersMapObject<typeof sessionReducers>;
+
+export function createRootReducer(storedReducers: StoredReducers): Reducer<RootState> {
+  return combineReducers({ ...storedReducers, ...sessionReducers });
+}

@@ -1,0 +1,51 @@
+import { report, reportAs } from '@/lib/report';
+
+import { encodeSlice } from './load-slices';
+import { removeTexts, writeTexts } from './rows';
+import { STORAGE_PREFIX } from './stored-slice';
+import { SLICE_NAMES, STORED_SLICES, type SliceName } from './stored-slices';
+
+export interface SliceWriter {
+  stage(name: SliceName, state: object): void;
+  /** Writes all that is staged. If user data is refused it rejects, and keeps it for the next call. */
+  save(): Promise<void>;
+}
+
+type Staged = [SliceName, object][];
+
+function isCache(name: SliceName): boolean {
+  return STORED_SLICES[name].kind === 'cache';
+}
+
+function write(slices: Staged): Promise<void> {
+  return writeTexts(slices.map(([name, state]) => [STORAGE_PREFIX + name, encodeSlice(name, state)]));
+}
+
+async function writeMakingRoom(slices: Staged): Promise<void> {
+  try {
+    await write(slices);
+  } catch (error) {
+    report('Storage refused a write, so the caches make room', error);
+    await removeTexts(SLICE_NAMES.filter(isCache).map((name) => STORAGE_PREFIX + name));
+    await write(slices);
+  }
+}
+
+export function createSliceWriter(): SliceWriter {
+  const staged = new Map<SliceName, object>();
+  let lastSave = Promise.resolve();
+
+  async function writeStaged(): Promise<void> {
+    const batch = [...staged];
+    await writeMakingRoom(batch.filter(([name]) => !isCache(name)));
+    await write(batch.filter(([name]) => isCache(name))).catch(reportAs('Could not store a cache'));
+    for (const [name, state] of batch) {
+      if (staged.get(name) === state) staged.delete(name);
+    }
+  }
+
+  return {
+    stage: (name, state) => void staged.set(name, state),
+    save: () => (lastSave = lastSave.then(writeStaged, writeStaged)),
+  };
+}

@@ -1,0 +1,18 @@
+import { storedBoards } from '@/lib/boards/boards-slice';
+import { storedBookmarks } from '@/lib/bookmarks/bookmarks-slice';
+import { storedRules } from '@/lib/rules/rules-slice';
+import { storedSettings } from '@/lib/settings/settings-slice';
+
+/** By name in the state, which is also the name in storage. */
+export const STORED_SLICES = {
+  settings: storedSettings,
+  boards: storedBoards,
+  bookmarks: storedBookmarks,
+  rules: storedRules,
+};
+
+export type SliceName = keyof typeof STORED_SLICES;
+export type StoredReducers = { [Name in SliceName]: (typeof STORED_SLICES)[Name]['reducer'] };
+export type StoredState = { [Name in SliceName]: ReturnType<StoredReducers[Name]> };
+
+export const SLICE_NAMES = Object.keys(STORED_SLICES) as SliceName[];

@@ -1,0 +1,19 @@
+import { phoneStorage } from './fake-storage';
+
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => jest.requireActual('./fake-storage').asyncStorage,
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+// The router's testing library forces Reanimated's stub, on which swipeable rows hang.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+beforeEach(() => phoneStorage.reset());
