@@ -1,0 +1,89 @@
+import { LRUCache } from 'lru-cache';
+
+import type { PageOutcome } from '../fetching/board-source';
+import { within } from '../fetching/within';
+import { encodePage, NO_POSTS, pageAfter, type Busy, type CachedPage, type FeedReply } from './cached-page';
+import type { FeedTiming } from './feed-timing';
+
+/** One page of a list, which is a board or a search. */
+export interface PageKey {
+  list: string;
+  page: number;
+}
+
+type Refresh = () => Promise<CachedPage | Busy>;
+
+interface CacheOptions {
+  maxBytes: number;
+  timing: FeedTiming;
+  now: () => number;
+}
+
+const BYTES_PER_ENTRY = 1024;
+const STILL_WAITING = encodePage({ ...NO_POSTS, failing: true });
+
+function nameOf({ list, page }: PageKey): string {
+  return `${page} ${list}`;
+}
+
+/** Replies as ready bytes, in bounded memory. Everyone who wants a page shares one refresh of it. */
+export class PageCache {
+  private readonly pages: LRUCache<string, CachedPage>;
+  private readonly refreshes = new Map<string, ReturnType<Refresh>>();
+
+  constructor(private readonly options: CacheOptions) {
+    this.pages = new LRUCache({
+      maxSize: options.maxBytes,
+      sizeCalculation: (page) => page.body.length + page.lineup.length + BYTES_PER_ENTRY,
+    });
+  }
+
+  get(key: PageKey): CachedPage | undefined {
+    return this.pages.get(nameOf(key));
+  }
+
+  set(key: PageKey, page: CachedPage): void {
+    const next = this.get({ ...key, page: key.page + 1 });
+    // Rows pushed off this page are missing from an older copy of the next, so a reader would skip them.
+    if (next && !next.failing && this.get(key)?.lineup !== page.lineup) next.expiresAt = 0;
+    this.pages.set(nameOf(key), page);
+  }
+
+  record(key: PageKey, outcome: PageOutcome): CachedPage | Busy {
+    if (outcome.kind === 'busy') return outcome;
+    const { timing, now } = this.options;
+    const page = pageAfter(outcome, this.get(key), now(), timing);
+    // Some sites answer every page past their last with the last again.
+    const repeated =
+      outcome.kind === 'posts' && page.lineup === this.get({ ...key, page: key.page - 1 })?.lineup;
+    if (repeated) return this.record(key, { kind: 'end' });
+    this.set(key, page);
+    return page;
+  }
+
+  serve(key: PageKey, refresh: Refresh): FeedReply | Promise<FeedReply> {
+    const page = this.get(key);
+    return page && page.expiresAt > this.options.now() ? page : this.awaitRefresh(key, refresh);
+  }
+
+  refreshOnce(key: PageKey, refresh: Refresh): ReturnType<Refresh> {
+    const name = nameOf(key);
+    const refreshing = this.refreshes.get(name) ?? refresh().finally(() => this.refreshes.delete(name));
+    this.refreshes.set(name, refreshing);
+    return refreshing;
+  }
+
+  private async awaitRefresh(key: PageKey, refresh: Refresh): Promise<FeedReply> {
+    const { shortWaitMs, longWaitMs } = this.options.timing;
+    const refreshing = this.refreshOnce(key, refresh);
+    const withPosts = (page: CachedPage | undefined): CachedPage | undefined =>
+      page?.lineup ? page : undefined;
+    const reply =
+      (await within(shortWaitMs, refreshing)) ??
+      // An old copy of a later page does not follow on from the rows that the reader has.
+      (key.page === 1 ? withPosts(this.get(key)) : undefined) ??
+      (await within(longWaitMs - shortWaitMs, refreshing)) ??
+      STILL_WAITING;
+    return reply.kind === 'busy' && key.page === 1 ? (this.get(key) ?? reply) : reply;
+  }
+}
