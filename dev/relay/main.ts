@@ -1,7 +1,11 @@
 import { startMemoryRelay } from './memory-relay';
 
-const { url } = await startMemoryRelay({ port: Number(process.env.PORT ?? 8787), host: process.env.HOST });
+async function main(): Promise<void> {
+  const { url } = await startMemoryRelay({ port: Number(process.env.PORT ?? 8787), host: process.env.HOST });
 
-console.log(`In-memory relay at ${url}`);
-console.log(`Point the app at it:  EXPO_PUBLIC_RELAY_URL=${url}`);
-console.log(`Emit a post:          npm run emit -- "USB-C charger" --upvotes 42 --to ${url}`);
+  console.log(`In-memory relay at ${url}`);
+  console.log(`Point the app at it:  EXPO_PUBLIC_RELAY_URL=${url}`);
+  console.log(`Emit a post:          npm run emit -- "USB-C charger" --upvotes 42 --to ${url}`);
+}
+
+void main();

@@ -2,11 +2,13 @@ import { DEAL_BOARDS, findBoard, type Board } from '@kkachi/contract/catalogue';
 import { feedItemSchema, type FeedItem } from '@kkachi/contract/feed';
 import { MINUTE_MS } from '@kkachi/contract/limits';
 import { isInAlertWindow } from '@kkachi/contract/match';
+import { titleMarks } from '@kkachi/contract/title-marks';
+import { z } from 'zod';
 
 import { refusal, valid } from './refusal';
 
-export const emissionSchema = feedItemSchema.partial();
-export type Emission = Partial<FeedItem>;
+export const emissionSchema = feedItemSchema.extend({ postNo: z.coerce.string() }).partial();
+export type Emission = z.infer<typeof emissionSchema>;
 
 const FIRST_POST_NUMBER = 500_000;
 
@@ -29,13 +31,17 @@ export class MemoryBoards {
       .sort((a, b) => Date.parse(b.postedAt) - Date.parse(a.postedAt));
   }
 
-  emit(emission: Emission): FeedItem {
+  emit({ postNo, ...emission }: Emission): FeedItem {
     const board = this.board(emission.boardId ?? DEAL_BOARDS[0]!.id);
+    if (postNo) emission.id = `${board.siteId}:${postNo}`;
     const listed = this.items(board.id);
     const index = listed.findIndex((post) =>
       emission.id ? post.id === emission.id : post.title === emission.title,
     );
-    const post = valid(feedItemSchema, { ...(listed[index] ?? this.blankPost(board)), ...emission });
+    const post = valid(feedItemSchema, {
+      ...(listed[index] ?? this.blankPost(board, emission.title)),
+      ...emission,
+    });
     this.posts.set(board.id, index < 0 ? [post, ...listed] : listed.with(index, post));
     return post;
   }
@@ -47,7 +53,7 @@ export class MemoryBoards {
       const row = listed.length + index + 1;
       const postedAt = new Date(Date.now() - row * MINUTE_MS).toISOString();
       const emission = { title: `Post ${row}`, postedAt, ...describe?.(index) };
-      return valid(feedItemSchema, { ...this.blankPost(board), ...emission });
+      return valid(feedItemSchema, { ...this.blankPost(board, emission.title), ...emission });
     });
     this.posts.set(boardId, [...listed, ...older]);
     return older;
@@ -64,7 +70,7 @@ export class MemoryBoards {
     return board;
   }
 
-  private blankPost(board: Board): Emission {
+  private blankPost(board: Board, title = ''): Emission {
     const number = String(++this.lastNumber);
     const url = new URL(board.url);
     url.searchParams.set('no', number);
@@ -77,9 +83,7 @@ export class MemoryBoards {
       upvotes: 0,
       comments: 0,
       thumbnailUrl: null,
-      adult: false,
-      ended: false,
-      spoiler: false,
+      ...titleMarks(title),
     };
   }
 }

@@ -1,13 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
-import { getRequestListener } from '@hono/node-server';
 import type { Alert } from '@kkachi/contract/alert';
 import type { CommunityRequest } from '@kkachi/contract/community-request';
 import type { FeedItem } from '@kkachi/contract/feed';
 import type { RelayRule } from '@kkachi/contract/rule';
 
+import { listen } from '../tools/listen';
 import { Disturbances, type Disturbance, type RelayCall } from './disturbances';
 import { createMemoryApp, emitPost, type MemoryState } from './memory-app';
 import { MemoryBoards, type Emission } from './memory-boards';
@@ -22,7 +18,7 @@ export interface DeviceSnapshot {
 
 export interface MemoryRelay {
   url: string;
-  /** Lists a post and matches it. The same `id`, or without one the same title, changes that post. */
+  /** Lists a post and matches it. The same `id` or `postNo`, or else the same title, changes it. */
   emit(emission: Emission): FeedItem;
   /** Appends older posts, titled "Post 1" onwards unless described. Only a later rule matches them. */
   fill(boardId: string, count: number, describe?: (index: number) => Emission): FeedItem[];
@@ -46,9 +42,7 @@ export async function startMemoryRelay({ port = 0, host = '127.0.0.1' } = {}): P
   const disturbances = new Disturbances();
   const state: MemoryState = { boards, devices: new Map(), requests: [], disturbances };
 
-  const listener = getRequestListener(createMemoryApp(state).fetch, { overrideGlobalObjects: false });
-  const server = createServer((request, response) => void listener(request, response));
-  await once(server.listen(port, host), 'listening');
+  const server = await listen(createMemoryApp(state).fetch, { port, host });
 
   function wipe(): void {
     // A held poll would otherwise wait out its time on an inbox that no longer exists.
@@ -67,7 +61,7 @@ export async function startMemoryRelay({ port = 0, host = '127.0.0.1' } = {}): P
   }
 
   return {
-    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    ...server,
     emit: (emission) => emitPost(state, emission),
     fill: (boardId, count, describe) => boards.fill(boardId, count, describe),
     setFailing(boardId, failing = true) {
@@ -85,10 +79,5 @@ export async function startMemoryRelay({ port = 0, host = '127.0.0.1' } = {}): P
     rules: () => devices().flatMap((device) => device.rules),
     requests: () => [...state.requests],
     calls: () => [...disturbances.calls],
-    async close() {
-      const closed = once(server.close(), 'close');
-      server.closeAllConnections();
-      await closed;
-    },
   };
 }
