@@ -1,5 +1,6 @@
 import { storedBoards } from '@/lib/boards/boards-slice';
 import { storedBookmarks } from '@/lib/bookmarks/bookmarks-slice';
+import { storedShield } from '@/lib/post/shield-slice';
 import { storedRules } from '@/lib/rules/rules-slice';
 import { storedSettings } from '@/lib/settings/settings-slice';
 
@@ -8,6 +9,7 @@ export const STORED_SLICES = {
   settings: storedSettings,
   boards: storedBoards,
   bookmarks: storedBookmarks,
+  shield: storedShield,
   rules: storedRules,
 };
 
