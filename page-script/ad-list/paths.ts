@@ -1,0 +1,22 @@
+/** Ads on hosts that also serve what readers want: a host, subdomains included, and how the paths begin. */
+export const AD_PATHS: Record<string, string[]> = {
+  'coupangcdn.com': ['/image/affiliate/banner/', '/image/affiliate/widget/'],
+  'daumcdn.net': ['/kas/', '/adfit/', '/b2/creative/'],
+  'kakaocdn.net': ['/kas/', '/adfit/'],
+  'pstatic.net': ['/adimg3.search/', '/tveta/', '/melona/'],
+  'facebook.com': ['/tr/', '/tr?'],
+  'connect.facebook.net': ['/en_US/fbevents.js', '/signals/'],
+  'google.com': ['/adsense/', '/ads/', '/pagead/', '/afs/'],
+  'google.co.kr': ['/ads/', '/pagead/'],
+
+  'bobaedream.co.kr': ['/banner/'],
+  'dealbada.com': ['/data/banner/'],
+  'dcinside.com': ['/ad/', '/_js/ad.js'],
+  'dogdrip.net': ['/modules/dnad/'],
+  'etoland.co.kr': ['/data/banner/'],
+  'humoruniv.com': ['/js/adpost', '/images/adpost/'],
+  'ppomppu.co.kr': ['/js/wtg_ads.js', '/banner/'],
+  'quasarzone.co.kr': ['/banner/'],
+  'quasarzone.com': ['/banner/'],
+  'ruliweb.com': ['/assets/js/d/ad.js'],
+};

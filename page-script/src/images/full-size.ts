@@ -1,0 +1,41 @@
+import { isWebAddress, parseAddress, parseSourceSet } from '../address';
+
+/** Where lazy loaders and the catalogue's sites keep the real address, the full-size ones first. */
+const ORIGINALS = ['img_file_url', 'data-originalurl', 'data-original', 'data-full', 'data-zoom-src'];
+const DEFERRED = ['data-src', 'data-lazy-src', 'data-lazy', 'data-echo', 'data-url'];
+const IMAGE_FILE = /\.(jpe?g|png|gif|webp|avif|heic)$/i;
+
+function largestIn(sourceSet: string | null): string | undefined {
+  const measure = (size: string): number => parseFloat(size) || 1;
+  return parseSourceSet(sourceSet ?? '').sort((a, b) => measure(b.size) - measure(a.size))[0]?.address;
+}
+
+/** A thumbnail often links to its own file. */
+function linkedFile(image: HTMLImageElement): string | undefined {
+  const link = image.closest('a');
+  return link && IMAGE_FILE.test(link.pathname) ? link.href : undefined;
+}
+
+function withoutResizing(url: URL): URL {
+  if (url.hostname.endsWith('.clien.net')) url.searchParams.delete('scale');
+  url.hash = '';
+  return url;
+}
+
+/** The address of the largest copy of an image that the page tells of, whether or not it has loaded. */
+export function findFullSize(image: HTMLImageElement): URL | null {
+  const candidates = [
+    ...ORIGINALS.map((name) => image.getAttribute(name)),
+    linkedFile(image),
+    largestIn(image.getAttribute('data-srcset')),
+    largestIn(image.getAttribute('srcset')),
+    ...DEFERRED.map((name) => image.getAttribute(name)),
+    image.getAttribute('src') && image.src,
+    image.currentSrc,
+  ];
+  for (const address of candidates) {
+    const url = address?.trim() ? parseAddress(address, document.baseURI) : null;
+    if (url && isWebAddress(url)) return withoutResizing(url);
+  }
+  return null;
+}

@@ -1,0 +1,68 @@
+import { beforePaint, elementsIn, isElement } from '../elements';
+import { watchPage } from './page-changes';
+
+/** Few enough that scrolling stays smooth between slices, and enough that a long page is done in a second. */
+const SLICE = 600;
+
+function onScreen(elements: HTMLElement[]): HTMLElement[] {
+  // Smaller text pulls more of the page into view.
+  const reach = innerHeight * 1.8;
+  return elements.filter((element) => {
+    const { top, bottom, width } = element.getBoundingClientRect();
+    return width > 0 && bottom > 0 && top < reach;
+  });
+}
+
+/**
+ * Passes every element of the page to `restyle`: those on screen at once, the rest in slices, and later any
+ * that arrive or change. Returns the function that stops it.
+ */
+export function startSweep(inlineStyle: RegExp, restyle: (elements: HTMLElement[]) => void): () => void {
+  const roots = new Set<Node>([document]);
+  const waiting = new Set<HTMLElement>();
+  let scrolledTo = scrollY;
+
+  function takeRoots(): void {
+    for (const root of roots.has(document) ? [document] : roots) {
+      if (root.parentNode && roots.has(root.parentNode)) continue;
+      if (!isElement(root) && root.parentElement) waiting.add(root.parentElement);
+      for (const element of elementsIn(root, ':not(head, head *, script, style, svg *)'))
+        waiting.add(element);
+    }
+    roots.clear();
+  }
+
+  function nextSlice(): HTMLElement[] {
+    const viewChanged = roots.size > 0 || scrolledTo !== scrollY;
+    takeRoots();
+    const all = Array.from(waiting);
+    const urgent = viewChanged && all.length > SLICE ? onScreen(all) : [];
+    return urgent.length > 0 ? urgent : all.slice(0, SLICE);
+  }
+
+  function step(): void {
+    watch.unnoticed(() => {
+      const slice = nextSlice();
+      for (const element of slice) waiting.delete(element);
+      if (slice.length > 0) restyle(slice.filter((element) => element.isConnected));
+    });
+    if (waiting.size === 0) return;
+    scrolledTo = scrollY;
+    // The timer lets this slice be painted before the next one starts.
+    afterPaint();
+  }
+
+  const stepSoon = beforePaint(step);
+  const afterPaint = beforePaint(() => setTimeout(step));
+  const watch = watchPage(inlineStyle, (root) => {
+    roots.add(root);
+    stepSoon();
+  });
+  step();
+
+  return () => {
+    watch.stop();
+    roots.clear();
+    waiting.clear();
+  };
+}
