@@ -1,6 +1,6 @@
 const [untransformed, ...otherPatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
-require('./page-script/build.cjs').buildPageScriptIfStale();
+require('./plugins/generate-sources');
 
 module.exports = {
   preset: 'jest-expo',

@@ -43,11 +43,12 @@ export class Persistence {
   async open(): Promise<boolean> {
     const loaded = this.rehydrated ? null : await loadSlices();
     if (loaded?.unreadable.length && !this.rehydrated) {
-      this.getStore().dispatch(storeUnreadable());
+      this.getStore().dispatch(storeUnreadable(loaded.unreadable));
       return false;
     }
-    if (loaded) this.rehydrated ??= this.start(loaded);
+    if (loaded) this.rehydrated ??= this.rehydrate(loaded.states);
     await this.rehydrated;
+    this.getStore().dispatch(storeOpened());
     return true;
   }
 
@@ -55,9 +56,13 @@ export class Persistence {
    * Opens with whatever can be read, after the person has agreed to give up the rest. `refill` runs
    * before anything else sees the store, so that the gaps never reach the relay.
    */
-  async openAnyway(refill?: () => void): Promise<void> {
-    const loaded = await loadSlices();
-    await (this.rehydrated ??= this.start(loaded, refill));
+  async openAnyway<Result>(refill: () => Result): Promise<Result> {
+    const { states, unreadable } = await loadSlices();
+    await (this.rehydrated ??= this.rehydrate(states));
+    const result = refill();
+    for (const name of unreadable) void this.storage.setItem(name, this.getStore().getState()[name]);
+    this.getStore().dispatch(storeOpened());
+    return result;
   }
 
   /** Resolves once all user data is in storage, and rejects if storage refuses it. */
@@ -92,18 +97,14 @@ export class Persistence {
     );
   }
 
-  private async start({ states, unreadable }: LoadedSlices, refill?: () => void): Promise<void> {
-    const store = this.getStore();
+  private async rehydrate(states: LoadedSlices['states']): Promise<void> {
     this.loaded = states;
     await new Promise<void>((resolve) => {
-      this.persistor = persistStore(store, null, resolve);
+      this.persistor = persistStore(this.getStore(), null, resolve);
     });
     // Discards redux-persist's rewrite of all that it has just read.
     await this.persistor?.flush();
     this.isWritable = true;
-    refill?.();
-    for (const name of unreadable) void this.storage.setItem(name, store.getState()[name]);
-    store.dispatch(storeOpened());
   }
 
   private async save(): Promise<void> {

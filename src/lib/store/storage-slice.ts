@@ -3,10 +3,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface StorageState {
   /** Until `open`, the store holds defaults, which must reach neither storage nor the relay. */
   status: 'loading' | 'unreadable' | 'open';
+  unreadableSlices: string[];
   isSaveFailing: boolean;
 }
 
-const initialState: StorageState = { status: 'loading', isSaveFailing: false };
+const initialState: StorageState = { status: 'loading', unreadableSlices: [], isSaveFailing: false };
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -15,7 +16,8 @@ export const storageSlice = createSlice({
     storeOpened(state) {
       state.status = 'open';
     },
-    storeUnreadable(state) {
+    storeUnreadable(state, { payload }: PayloadAction<string[]>) {
+      state.unreadableSlices = payload;
       state.status = 'unreadable';
     },
     saveSettled(state, { payload }: PayloadAction<{ failed: boolean }>) {
@@ -24,9 +26,10 @@ export const storageSlice = createSlice({
   },
   selectors: {
     selectStorageStatus: (state) => state.status,
+    selectUnreadableSlices: (state) => state.unreadableSlices,
     selectIsSaveFailing: (state) => state.isSaveFailing,
   },
 });
 
 export const { storeOpened, storeUnreadable, saveSettled } = storageSlice.actions;
-export const { selectStorageStatus, selectIsSaveFailing } = storageSlice.selectors;
+export const { selectStorageStatus, selectUnreadableSlices, selectIsSaveFailing } = storageSlice.selectors;

@@ -60,6 +60,7 @@ export const en = {
   about: {
     label: 'About',
     hint: 'Version, privacy and licences',
+    mark: 'A magpie',
     tagline: 'The magpie that brings good news',
     version: 'Version {{version}}',
     relayKnows: 'What the relay knows',
@@ -136,6 +137,7 @@ export const ko: Translation<typeof en> = {
   about: {
     label: '앱 정보',
     hint: '버전, 개인정보, 라이선스',
+    mark: '까치 그림',
     tagline: '반가운 소식을 물어다 드려요',
     version: '버전 {{version}}',
     relayKnows: '알림 서버가 아는 것',

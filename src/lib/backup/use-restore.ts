@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { report } from '@/lib/report';
+import { useAppDispatch } from '@/lib/store/hooks';
+
+import { files } from './files';
+import type { LeftOut, RestoreMode } from './plan-restore';
+import { readBackup, type BackupReading } from './read-backup';
+import { restoreBackup } from './restore-backup';
+
+export type RestoreStep =
+  BackupReading | { kind: 'unreadable' | 'unsaved' } | { kind: 'partial'; leftOut: LeftOut };
+
+export interface Restore {
+  /** What the person is being asked or told; null when nothing is. */
+  step: RestoreStep | null;
+  pickFile: () => Promise<void>;
+  choose: (mode: RestoreMode) => Promise<void>;
+  dismiss: () => void;
+}
+
+export function useRestore(onRestoredWhole: () => void): Restore {
+  const dispatch = useAppDispatch();
+  const [step, setStep] = useState<RestoreStep | null>(null);
+
+  async function pickFile(): Promise<void> {
+    try {
+      setStep(await files.pick(readBackup));
+    } catch (error) {
+      report('Could not open the backup', error);
+      setStep({ kind: 'unreadable' });
+    }
+  }
+
+  async function choose(mode: RestoreMode): Promise<void> {
+    if (step?.kind !== 'valid') return;
+    try {
+      const leftOut = await dispatch(restoreBackup(step.backup, mode));
+      const isWhole = Object.values(leftOut).flat().length === 0;
+      setStep(isWhole ? null : { kind: 'partial', leftOut });
+      if (isWhole) onRestoredWhole();
+    } catch (error) {
+      report('Could not restore', error);
+      setStep({ kind: 'unsaved' });
+    }
+  }
+
+  return { step, pickFile, choose, dismiss: () => setStep(null) };
+}
