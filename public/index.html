@@ -25,6 +25,10 @@
         height: 100%;
       }
     </style>
+    <script>
+      const chosen = /"theme":"(light|dark)"/.exec(localStorage.getItem('kkachi:settings'));
+      if (chosen) document.documentElement.style.colorScheme = chosen[1];
+    </script>
   </head>
   <body>
     <noscript>Kkachi needs JavaScript. 까치를 쓰려면 자바스크립트를 켜 주세요.</noscript>
