@@ -1,3 +1,6 @@
+import { scheduler } from './fake-background-tasks';
+import { keychain } from './fake-keychain';
+import { tray } from './fake-notifications';
 import { phoneStorage } from './fake-storage';
 
 jest.mock(
@@ -15,5 +18,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-secure-store', () => jest.requireActual('./fake-keychain').secureStore);
+jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications').expoNotifications);
+jest.mock('expo-task-manager', () => jest.requireActual('./fake-background-tasks').taskManager);
+jest.mock('expo-background-task', () => jest.requireActual('./fake-background-tasks').backgroundTask);
 
-beforeEach(() => phoneStorage.reset());
+beforeEach(() => [phoneStorage, keychain, tray, scheduler].forEach((fake) => fake.reset()));

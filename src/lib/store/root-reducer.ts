@@ -1,5 +1,6 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
+import { pushStatusSlice } from '@/lib/push/push-status-slice';
 import { relayApi } from '@/lib/relay/relay-api';
 
 import { storageSlice } from './storage-slice';
@@ -9,6 +10,7 @@ import type { StoredReducers, StoredState } from './stored-slices';
 const sessionReducers = {
   [relayApi.reducerPath]: relayApi.reducer,
   storage: storageSlice.reducer,
+  pushStatus: pushStatusSlice.reducer,
 };
 
 export type RootState = StoredState & StateFromReducersMapObject<typeof sessionReducers>;

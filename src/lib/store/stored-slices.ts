@@ -1,6 +1,8 @@
+import { storedAlerts } from '@/lib/alerts/alerts-slice';
 import { storedBoards } from '@/lib/boards/boards-slice';
 import { storedBookmarks } from '@/lib/bookmarks/bookmarks-slice';
 import { storedShield } from '@/lib/post/shield-slice';
+import { storedPush } from '@/lib/push/push-slice';
 import { storedRules } from '@/lib/rules/rules-slice';
 import { storedSettings } from '@/lib/settings/settings-slice';
 
@@ -11,6 +13,8 @@ export const STORED_SLICES = {
   bookmarks: storedBookmarks,
   shield: storedShield,
   rules: storedRules,
+  alerts: storedAlerts,
+  push: storedPush,
 };
 
 export type SliceName = keyof typeof STORED_SLICES;

@@ -1,5 +1,141 @@
 import type { Translation } from '../translation';
 
-export const en = {} as const;
+export const en = {
+  tagline: 'Hear when a deal meets your conditions',
+  lastChecked: 'Last checked {{when}}',
+  neverChecked: 'Not checked yet',
+  tiles: { active: 'Active', today: 'Today', unread: 'Unread' },
+  empty: {
+    title: 'No alerts yet',
+    message: 'Name what you are after, or how popular a deal must be. Kkachi watches the boards for you.',
+    create: 'Create an alert',
+  },
+  rules: { title: 'Rules', showAll: 'Show all {{total}} rules', showFewer: 'Show fewer rules' },
+  history: {
+    title: 'Alert history',
+    markAllRead: 'Mark all read',
+    emptyTitle: 'Nothing has matched yet',
+    emptyMessage: 'Deals that meet a rule are listed here.',
+    unread: 'Unread',
+    deletedRule: 'Deleted rule',
+    options: 'Fewer alerts like {{title}}',
+    reveal: 'Tap to show',
+  },
+  hidden: { spoiler: 'Title hidden by the spoiler filter', adult: 'Title hidden by the adult filter' },
+  exclude: {
+    title: 'Fewer alerts like this',
+    message: 'Pick a word, and “{{rule}}” will skip titles that have it.',
+    word: 'Exclude {{word}}',
+    done: '“{{word}}” is now excluded',
+    noWords: 'This title has no other word to exclude.',
+    full: 'This rule already excludes {{limit}} keywords. Edit it to make room.',
+  },
+  permission: {
+    title: 'Hear about deals in time',
+    message:
+      'Kkachi notifies you only when a deal meets one of your rules. Until you allow it, alerts just wait here.',
+    allow: 'Allow notifications',
+    off: 'Alerts are off — allow notifications',
+    offDetail: 'Matches still reach the history.',
+    offInBrowser: 'Allow them in this site’s browser settings. Matches still reach the history.',
+    fix: 'Allow',
+  },
+  offlineDetail: 'New alerts are kept for 7 days, and arrive once Kkachi connects.',
+  timing: {
+    title: 'How soon alerts arrive',
+    brief: 'With Kkachi closed, alerts take 15 minutes or more on Android, and often hours on iPhone.',
+    open: 'While Kkachi is open',
+    openDetail: 'New deals arrive within about a minute of being posted.',
+    android: 'Closed, on Android',
+    androidDetail:
+      'Every 15 minutes at best, and hours while the phone saves battery. After a force stop, nothing until you reopen Kkachi.',
+    ios: 'Closed, on iPhone',
+    iosDetail: 'When iOS chooses, often overnight. If you swipe Kkachi away, nothing until you reopen it.',
+    web: 'In a browser',
+    webDetail: 'Only while the tab is open.',
+    why: 'Kkachi uses no push service, so no third party learns what you watch for. Alerts wait for you for 7 days.',
+  },
+  test: {
+    send: 'Send a test alert',
+    sent: 'Test alert sent',
+    failed: 'The test alert could not be sent. Check your connection.',
+    title: 'Test alert',
+    body: 'Alerts are reaching this device.',
+  },
+  channel: { loud: 'Deal alerts', silent: 'Quiet hours and ended deals' },
+  notification: {
+    hiddenTitle: 'A deal met your alert',
+    summary: '{{total, number}} deals met your alerts',
+    summaryHidden: 'Open Kkachi to see them.',
+  },
+} as const;
 
-export const ko: Translation<typeof en> = {};
+export const ko: Translation<typeof en> = {
+  tagline: '조건에 맞는 핫딜을 알려 드려요',
+  lastChecked: '{{when}} 확인',
+  neverChecked: '아직 확인 전이에요',
+  tiles: { active: '켜진 알림', today: '오늘', unread: '안 읽음' },
+  empty: {
+    title: '아직 알림이 없어요',
+    message: '찾는 물건이나 추천 수를 정해 두면 까치가 대신 게시판을 지켜볼게요.',
+    create: '알림 만들기',
+  },
+  rules: { title: '알림 조건', showAll: '{{total}}개 모두 보기', showFewer: '접기' },
+  history: {
+    title: '받은 알림',
+    markAllRead: '모두 읽음',
+    emptyTitle: '아직 받은 알림이 없어요',
+    emptyMessage: '조건에 맞는 핫딜이 여기에 쌓여요.',
+    unread: '안 읽음',
+    deletedRule: '삭제한 알림',
+    options: '이런 알림 줄이기: {{title}}',
+    reveal: '눌러서 보기',
+  },
+  hidden: { spoiler: '스포일러 필터로 가린 제목', adult: '성인 필터로 가린 제목' },
+  exclude: {
+    title: '이런 알림 줄이기',
+    message: '고른 단어가 제목에 있으면 ‘{{rule}}’ 알림이 울리지 않아요.',
+    word: '{{word}} 제외',
+    done: '‘{{word}}’ 키워드를 제외했어요',
+    noWords: '이 제목에는 더 제외할 단어가 없어요.',
+    full: '제외 키워드가 이미 {{limit}}개예요. 알림을 수정해서 자리를 비워 주세요.',
+  },
+  permission: {
+    title: '핫딜을 놓치지 마세요',
+    message: '조건에 맞는 핫딜이 올라올 때만 알려 드려요. 허용하기 전에는 이 화면에만 쌓여요.',
+    allow: '알림 허용',
+    off: '알림이 꺼져 있어요. 알림을 허용해 주세요',
+    offDetail: '받은 알림에는 계속 쌓여요.',
+    offInBrowser: '브라우저의 사이트 설정에서 허용할 수 있어요. 받은 알림에는 계속 쌓여요.',
+    fix: '허용',
+  },
+  offlineDetail: '새 알림은 7일 동안 보관했다가 연결되면 전해 드려요.',
+  timing: {
+    title: '알림은 언제 오나요?',
+    brief: '까치를 닫아 두면 Android는 15분 이상, iPhone은 몇 시간씩 알림이 늦을 수 있어요.',
+    open: '까치를 열어 두었을 때',
+    openDetail: '새 핫딜이 올라오고 1분쯤 안에 와요.',
+    android: 'Android에서 닫았을 때',
+    androidDetail:
+      '빨라야 15분마다 확인하고, 절전 중에는 몇 시간이 걸려요. 강제 종료하면 다시 열 때까지 오지 않아요.',
+    ios: 'iPhone에서 닫았을 때',
+    iosDetail:
+      'iOS가 허락할 때 확인하는데, 주로 밤사이예요. 앱을 밀어서 종료하면 다시 열 때까지 오지 않아요.',
+    web: '브라우저에서',
+    webDetail: '탭이 열려 있을 때만 와요.',
+    why: '까치는 푸시 서비스를 쓰지 않아서 무엇을 찾는지 제3자가 알 수 없어요. 못 받은 알림은 7일 동안 보관해요.',
+  },
+  test: {
+    send: '테스트 알림 보내기',
+    sent: '테스트 알림을 보냈어요',
+    failed: '테스트 알림을 보내지 못했어요. 연결을 확인해 주세요.',
+    title: '테스트 알림',
+    body: '이 기기로 알림이 잘 오고 있어요.',
+  },
+  channel: { loud: '핫딜 알림', silent: '방해 금지 시간과 종료된 핫딜' },
+  notification: {
+    hiddenTitle: '조건에 맞는 핫딜이 있어요',
+    summary: '조건에 맞는 핫딜 {{total, number}}건',
+    summaryHidden: '까치를 열어 확인해 보세요.',
+  },
+};
