@@ -28,6 +28,7 @@ export interface ExpectedPost {
   upvotes: number | null;
   comments: number | null;
   postedAtText: string;
+  postedAtExact?: string;
   thumbnailUrl: string | null;
   author?: string | null;
   adult?: boolean;

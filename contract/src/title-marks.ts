@@ -35,8 +35,10 @@ const NOT_BEFORE_NO = '(?![ :(]{0,2}(?:[x×❌](?![a-z])|無|없|ㄴㄴ|금지|�
 const SPOILER_PHRASES = [
   '(?<![가-힣])(?:약|강|초강|극|결말|엔딩|스토리|반전|\\d화)?스포(?:유)?(?![가-힣])',
   '(?<![가-힣])(?:약|강|결말)?스포(?:있|포함|많|약간)',
-  '스포(?:일러 ?)?주의',
-  '스포일러 ?(?:있음|경고|有)',
+  '(?<!엑)스포주의',
+  // A car has a 스포일러 too, so this one needs a warning beside it or the head of the title to itself.
+  '스포일러 ?(?:주의|있음|경고|有)',
+  '^스포일러(?:$| ?[-:/]| ?포함)',
   '(?<![ㄱ-ㅣ])[ㅇㄱ]?ㅅㅍ(?:ㅈㅇ)?(?![ㄱ-ㅣ])',
   '(?:^spoilers?:|\\bspoilers? (?:alert|warning|ahead)\\b)',
 ].map((phrase) => new RegExp(NOT_AFTER_NO + phrase + NOT_BEFORE_NO));

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { findBoard, type Board } from '@kkachi/contract/catalogue';
 import { Command, InvalidArgumentError } from 'commander';
@@ -14,7 +15,8 @@ function parseBoard(id: string): Board {
 
 function parseFile(file: string): Buffer {
   try {
-    return readFileSync(file);
+    // npm runs scripts at the project's root, wherever it was called.
+    return readFileSync(path.resolve(process.env.INIT_CWD ?? '', file));
   } catch (error) {
     throw new InvalidArgumentError(error instanceof Error ? error.message : String(error));
   }

@@ -8,7 +8,7 @@ export interface PostTime {
 }
 
 /** Korea has no daylight saving. */
-export const KOREA_OFFSET_MS = 9 * HOUR_MS;
+const KOREA_OFFSET_MS = 9 * HOUR_MS;
 /** How far a site's clock may run ahead of ours before `21:10` means yesterday. */
 const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
@@ -42,7 +42,10 @@ function startOfKoreanDay(year: number, month: number, day: number): number {
 
 /** Where the year or the day is left out, it is the latest one that does not put the post in the future. */
 function readKorean(text: string, now: number): PostTime | null {
-  const [, year, month, day, hour, minute = 0, second] = KOREAN.exec(text) ?? [];
+  const dated = text.replace('어제', () =>
+    new Date(now + KOREA_OFFSET_MS - DAY_MS).toISOString().slice(0, 10),
+  );
+  const [, year, month, day, hour, minute = 0, second] = KOREAN.exec(dated) ?? [];
   if (!day && !hour) return null;
   const latest = now + CLOCK_SLACK_MS;
   const clock = Number(hour ?? 0) * HOUR_MS + Number(minute) * MINUTE_MS + Number(second ?? 0) * 1000;

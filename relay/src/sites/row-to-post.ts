@@ -9,8 +9,8 @@ import { readCount } from './read-count';
 import { readTime } from './read-time';
 import type { Row } from './site-reader';
 
-export const MAX_TITLE_LENGTH = 300;
-export const MAX_LABEL_LENGTH = 60;
+const MAX_TITLE_LENGTH = 300;
+const MAX_LABEL_LENGTH = 60;
 const POST_NO = /^(?:\w{1,40}-)?\d{1,20}$/;
 const PLACEHOLDER_IMAGE = /no_?image|no_?img/i;
 export const CUT_MARK = /(?:\.\.\.|…)$/;
