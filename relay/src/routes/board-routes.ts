@@ -1,0 +1,97 @@
+import { findBoard, DEAL_BOARDS, type Board } from '@kkachi/contract/catalogue';
+import {
+  boardsReplySchema,
+  dealsReplySchema,
+  feedPageSchema,
+  searchQuerySchema,
+} from '@kkachi/contract/feed';
+import { LIMITS } from '@kkachi/contract/limits';
+import { accepts } from 'hono/accepts';
+import { z } from 'zod';
+
+import type { FeedReply } from '../feeds/feeds';
+import type { Api, ApiParts, Call } from './api';
+import { Refusal } from './refusal';
+import { addBusyRead, replies, sendJsonBytes } from './shapes';
+
+const params = z.object({ boardId: z.string() });
+const pageQuery = z.object({ page: z.coerce.number().int().min(1).max(LIMITS.feedPage).default(1) });
+const boardList = z.string().optional().describe('Board ids joined by commas. Unknown ones are skipped.');
+
+function boardOf(c: Call): Board {
+  const board = findBoard(c.req.param('boardId') ?? '');
+  if (!board) throw new Refusal('unknown_board', 'The catalogue has no such board');
+  return board;
+}
+
+// Unknown ids are skipped, so that an app with an older or newer catalogue keeps its other boards.
+function boardsIn(list: string): Board[] {
+  return [...new Set(list.split(','))].flatMap((id) => findBoard(id) ?? []);
+}
+
+function sendFeed(reply: FeedReply | Promise<FeedReply>): Response | Promise<Response> {
+  if (reply instanceof Promise) return reply.then(sendFeed);
+  if (reply.kind === 'busy')
+    throw new Refusal('rate_limited', 'Too many people are waiting for this site', reply.retryAfterMs);
+  return sendJsonBytes(reply.body);
+}
+
+export function addBoardRoutes(api: Api, { feeds, recentDeals, limits }: ApiParts): void {
+  addBusyRead(
+    api,
+    {
+      path: '/boards/{boardId}/posts',
+      summary: 'Read a page of a board.',
+      request: { params, query: pageQuery },
+      responses: replies(feedPageSchema),
+    },
+    (c, { page }) => sendFeed(feeds.page(boardOf(c), page)),
+  );
+
+  addBusyRead(
+    api,
+    {
+      path: '/boards/{boardId}/search',
+      summary: 'Search a board that is searchable.',
+      request: { params, query: pageQuery.extend({ q: searchQuerySchema }) },
+      responses: replies(feedPageSchema),
+    },
+    async (c, { q, page }) => {
+      const board = boardOf(c);
+      if (!board.searchable) throw new Refusal('not_searchable', 'This board cannot be searched');
+      await limits.countAddress('searches', c);
+      return sendFeed(feeds.search(board, q, page));
+    },
+  );
+
+  addBusyRead(
+    api,
+    {
+      path: '/boards',
+      summary: 'Tell the newest post of each board, and whether it is failing. All boards without `ids`.',
+      request: { query: z.object({ ids: boardList }) },
+      responses: replies(boardsReplySchema),
+    },
+    async (c, { ids }) =>
+      c.json({ boards: await (ids === undefined ? feeds.overview() : feeds.follow(boardsIn(ids))) }),
+  );
+
+  addBusyRead(
+    api,
+    {
+      path: '/deals',
+      summary: 'List the last 24 hours of deals, newest first. All deal boards without `sources`.',
+      request: { query: z.object({ sources: boardList }) },
+      responses: replies(dealsReplySchema),
+    },
+    async (c, { sources }) => {
+      const boards =
+        sources === undefined ? DEAL_BOARDS : boardsIn(sources).filter(({ alertable }) => alertable);
+      const { plain, gzipped } = await recentDeals(boards.map(({ id }) => id).sort());
+      const encoding = accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' });
+      return encoding === 'gzip'
+        ? sendJsonBytes(gzipped, { Vary: 'Accept-Encoding', 'Content-Encoding': 'gzip' })
+        : sendJsonBytes(plain, { Vary: 'Accept-Encoding' });
+    },
+  );
+}
