@@ -1,10 +1,9 @@
 import type { Board } from '@kkachi/contract/catalogue';
-import type { FeedPage } from '@kkachi/contract/feed';
 
 import type { BoardSource, PageOutcome } from '../fetching/board-source';
-import { bodyText, cachePage, type Busy, type CachedPage, type FeedReply } from './cached-page';
+import { bodyText, cachePage, parsePage, type Busy, type CachedPage, type FeedReply } from './cached-page';
 import type { FeedTiming } from './feed-timing';
-import type { FirstPageStore } from './first-page-store';
+import type { FirstPageStore, SavedPage } from './first-page-store';
 import { PageCache } from './page-cache';
 
 interface BoardPagesOptions {
@@ -43,14 +42,9 @@ export class BoardPages {
    * False when the store could not be read.
    */
   async restore(boardIds: string[]): Promise<boolean> {
-    const { store, timing, onError } = this.options;
+    const { store, onError } = this.options;
     try {
-      for (const { boardId, body, checkedAt } of await store.load(boardIds)) {
-        const known = this.first(boardId);
-        if (known && known.checkedAt >= checkedAt.getTime()) continue;
-        const page = cachePage(JSON.parse(body) as FeedPage, checkedAt.getTime(), timing, known?.failures);
-        this.cache.set({ list: boardId, page: 1 }, page);
-      }
+      for (const saved of await store.load(boardIds)) this.adopt(saved);
       return true;
     } catch (error) {
       onError(error);
@@ -68,6 +62,19 @@ export class BoardPages {
       await store.save({ boardId: board.id, body: bodyText(recorded), checkedAt }).catch(onError);
     }
     return recorded;
+  }
+
+  private adopt({ boardId, body, checkedAt }: SavedPage): void {
+    const { timing } = this.options;
+    const key = { list: boardId, page: 1 };
+    const known = this.cache.get(key);
+    if (!known || known.checkedAt < checkedAt.getTime()) {
+      this.cache.set(key, cachePage(parsePage(body), checkedAt.getTime(), timing, known?.failures));
+    } else if (!known.lineup) {
+      // The site failed while the store was down too: the failure is the news, but the posts are still wanted.
+      const page = cachePage({ ...parsePage(body), failing: known.failing }, known.checkedAt, timing);
+      this.cache.set(key, { ...page, expiresAt: known.expiresAt, failures: known.failures });
+    }
   }
 
   private async refresh(board: Board, page: number): Promise<CachedPage | Busy> {

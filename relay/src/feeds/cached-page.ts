@@ -36,6 +36,10 @@ export function bodyText({ body }: ReadyReply): string {
   return new TextDecoder().decode(body);
 }
 
+export function parsePage(json: string): FeedPage {
+  return JSON.parse(json) as FeedPage;
+}
+
 export function cachePage(
   page: FeedPage,
   checkedAt: number,
@@ -62,7 +66,7 @@ export function pageAfter(
   timing: FeedTiming,
 ): CachedPage {
   if (outcome.kind === 'failed') {
-    const lastGood = earlier ? (JSON.parse(bodyText(earlier)) as FeedPage) : NO_POSTS;
+    const lastGood = earlier ? parsePage(bodyText(earlier)) : NO_POSTS;
     const page = cachePage({ ...lastGood, failing: true }, now, timing, earlier?.failures);
     return { ...page, expiresAt: Math.max(page.expiresAt, now + (outcome.retryAfterMs ?? 0)) };
   }

@@ -12,7 +12,8 @@ function describe(outcome: PageOutcome): string {
   if (outcome.kind === 'posts') {
     const newest = Math.max(...outcome.posts.map((post) => Date.parse(post.postedAt)));
     const minute = new Date(newest).toISOString().slice(0, 16).replace('T', ' ');
-    return `${outcome.posts.length} posts, the newest at ${minute} UTC`;
+    const count = outcome.posts.length;
+    return `${count} ${count === 1 ? 'post' : 'posts'}, the newest at ${minute} UTC`;
   }
   if (outcome.kind !== 'failed') return 'the check stopped before it was read';
   const rest = outcome.retryAfterMs ? `; try again in ${Math.ceil(outcome.retryAfterMs / 1000)} s` : '';

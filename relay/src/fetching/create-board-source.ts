@@ -48,7 +48,7 @@ function toOutcome(answer: Copy<PostsOutcome> | Setback, page: number): PageOutc
 
 export function createBoardSource(options: BoardSourceOptions): BoardSource {
   const { sitesOrigin, siteTurn = aloneWithTheSite, onOutcome, now = Date.now } = options;
-  const manners = { ...mannersFor(options.pollSeconds), ...options.manners };
+  const manners = { ...mannersFor(options.pollSeconds, sitesOrigin), ...options.manners };
   const copies = createListCopies();
   const titles = new WholeTitles(manners.restMs, now);
 

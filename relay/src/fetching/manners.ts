@@ -27,10 +27,11 @@ export function timeScale(pollSeconds: number): number {
   return Math.min(1, pollSeconds / 30);
 }
 
-export function mannersFor(pollSeconds: number): Manners {
+export function mannersFor(pollSeconds: number, sitesOrigin: string | undefined): Manners {
   const scale = timeScale(pollSeconds);
   return {
-    gapMs: 500 * scale,
+    // However fast an operator polls, the sites themselves get at most two requests a second.
+    gapMs: sitesOrigin ? 500 * scale : 500,
     timeoutMs: 10_000,
     maxBytes: 4 * 1024 * 1024,
     graceMs: 1000,

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 /** A site's request budget: requests start at least a gap apart. It has one user at a time. */
 export class Pace {
   /** Settles when the next request may start. */
@@ -9,6 +7,6 @@ export class Pace {
 
   async spend(): Promise<void> {
     await this.rested;
-    this.rested = sleep(this.gapMs);
+    this.rested = new Promise((resolve) => setTimeout(resolve, this.gapMs));
   }
 }
