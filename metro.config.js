@@ -2,13 +2,12 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const { buildPageScriptIfStale } = require('./page-script/build.cjs');
 const { findReleaseProblem } = require('./plugins/release-settings');
 
 const PUSH_WIRING = path.join(__dirname, 'src/lib/push/wiring.ts');
 const STAND_IN_PUSH_WIRING = path.join(__dirname, 'dev/push/wiring.ts');
 
-buildPageScriptIfStale();
+require('./plugins/generate-sources');
 
 const config = getDefaultConfig(__dirname);
 
