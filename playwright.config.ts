@@ -1,16 +1,18 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { browserOptions } from './dev/tools/browser';
 import { PHONE } from './e2e/support/phone';
-import { buildPageScriptIfStale } from './page-script/build.cjs';
-
-buildPageScriptIfStale();
+import './plugins/generate-sources';
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   outputDir: '.cache/e2e/results',
   fullyParallel: true,
+  // A test spends much of its time waiting for frames, so even two cores keep two busy.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -13,10 +13,11 @@ export const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
  * Resolves with what it printed, and rejects with its complaint.
  */
 export async function runExpo(args: string[], settings: Record<string, string> = {}): Promise<string> {
-  const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'));
+  const inherited = Object.keys(process.env).filter((name) => name.startsWith('EXPO_PUBLIC_'));
+  const unset = Object.fromEntries(inherited.map((name) => [name, undefined]));
   const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], {
     cwd: fromRoot(),
-    env: { ...Object.fromEntries(inherited), ...EXPO_OFFLINE, EXPO_NO_DOTENV: '1', ...settings },
+    env: { ...process.env, ...unset, ...EXPO_OFFLINE, EXPO_NO_DOTENV: '1', ...settings },
     maxBuffer: Infinity,
   });
   return stdout;

@@ -14,7 +14,7 @@ export interface RelayProcess extends Supervised {
 
 /** Starts the real relay as `npm run relay` does, and resolves once it serves. */
 export async function spawnRelay(
-  settings: NodeJS.ProcessEnv,
+  settings: Record<string, string | undefined>,
   onLog?: (entry: RelayLogEntry) => void,
 ): Promise<RelayProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', 'relay/src/cli.ts'], {
