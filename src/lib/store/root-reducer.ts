@@ -1,6 +1,8 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import { pushStatusSlice } from '@/lib/push/push-status-slice';
+import { feedsSlice } from '@/lib/feed/feeds-slice';
+import { revealedSlice } from '@/lib/feed/revealed-slice';
 import { relayApi } from '@/lib/relay/relay-api';
 
 import { storageSlice } from './storage-slice';
@@ -10,6 +12,8 @@ import type { StoredReducers, StoredState } from './stored-slices';
 const sessionReducers = {
   [relayApi.reducerPath]: relayApi.reducer,
   storage: storageSlice.reducer,
+  feeds: feedsSlice.reducer,
+  revealed: revealedSlice.reducer,
   pushStatus: pushStatusSlice.reducer,
 };
 

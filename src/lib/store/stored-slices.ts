@@ -1,6 +1,8 @@
 import { storedAlerts } from '@/lib/alerts/alerts-slice';
 import { storedBoards } from '@/lib/boards/boards-slice';
 import { storedBookmarks } from '@/lib/bookmarks/bookmarks-slice';
+import { storedCache } from '@/lib/feed/cache-slice';
+import { storedOpened } from '@/lib/feed/opened-slice';
 import { storedShield } from '@/lib/post/shield-slice';
 import { storedPush } from '@/lib/push/push-slice';
 import { storedRules } from '@/lib/rules/rules-slice';
@@ -10,6 +12,8 @@ import { storedSettings } from '@/lib/settings/settings-slice';
 export const STORED_SLICES = {
   settings: storedSettings,
   boards: storedBoards,
+  cache: storedCache,
+  opened: storedOpened,
   bookmarks: storedBookmarks,
   shield: storedShield,
   rules: storedRules,
