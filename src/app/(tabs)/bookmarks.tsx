@@ -1,9 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { HeaderBand } from '@/components/ui/HeaderBand';
-
-export default function BookmarksRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <HeaderBand title={t('common.tabs.bookmarks')} />;
-}
+export { BookmarksScreen as default } from '@/components/bookmarks/BookmarksScreen';

@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/Toast';
+import { hostOf } from '@/lib/post/addresses';
 import { openAddress, shareAddress, type SharedLink } from '@/lib/post/outside';
 import { report } from '@/lib/report';
 
 interface LinkActions {
   openOutside: (url: string) => void;
+  offerPopUp: (url: string) => void;
   shareLink: (link: SharedLink) => void;
 }
 
@@ -19,8 +21,14 @@ export function useLinkActions(): LinkActions {
       report(message, error);
       showToast({ message });
     };
+    const openOutside = (url: string): void => void openAddress(url).catch(explain(t('post.links.noApp')));
     return {
-      openOutside: (url) => void openAddress(url).catch(explain(t('post.links.noApp'))),
+      openOutside,
+      offerPopUp: (url) =>
+        showToast({
+          message: t('post.links.popUp', { host: hostOf(url) ?? url }),
+          action: { label: t('post.links.openPopUp'), onPress: () => openOutside(url) },
+        }),
       shareLink: (link) =>
         void shareAddress(link).then(
           (outcome) => outcome === 'copied' && showToast({ message: t('post.links.copied') }),

@@ -2,6 +2,9 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { postScreenProps } from '@/components/post/post-screen-props';
+import { startAlertSession } from '@/lib/alerts/alert-session';
+import { followNotificationTaps } from '@/lib/alerts/follow-taps';
 import { followAppEvents } from '@/lib/store/follow-app-events';
 import { useAppStore } from '@/lib/store/hooks';
 import { useTheme } from '@/theme/use-theme';
@@ -15,6 +18,8 @@ export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : 'default';
 
   useEffect(() => followAppEvents(store), [store]);
+  useEffect(() => startAlertSession(store), [store]);
+  useEffect(() => followNotificationTaps(store), [store]);
 
   // The navigator paints its own ground between screens, white unless told otherwise.
   const navigationTheme = useMemo(() => {
@@ -27,6 +32,7 @@ export function RootStack(): ReactNode {
       <SystemColors />
       <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="post" {...postScreenProps(animation)} />
       </Stack>
     </ThemeProvider>
   );

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { StoredSlice } from '@/lib/store/stored-slice';
 
 const stateSchema = z.object({ stoppedTotal: z.number() });
-type ShieldState = z.infer<typeof stateSchema>;
+type ShieldRecord = z.infer<typeof stateSchema>;
 
-const initialState: ShieldState = { stoppedTotal: 0 };
+const initialState: ShieldRecord = { stoppedTotal: 0 };
 
 const slice = createSlice({
   name: 'shield',
@@ -22,7 +22,7 @@ const slice = createSlice({
 export const { requestsStopped } = slice.actions;
 export const { selectStoppedTotal } = slice.selectors;
 
-export const storedShield: StoredSlice<ShieldState> = {
+export const storedShield: StoredSlice<ShieldRecord> = {
   reducer: slice.reducer,
   kind: 'cache',
   version: 1,

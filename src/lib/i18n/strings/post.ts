@@ -1,29 +1,128 @@
 import type { Translation } from '../translation';
 
 export const en = {
+  frame: 'Post',
+  loading: 'Loading the post',
+  appearance: 'Text size and theme',
   actions: {
     bookmark: 'Bookmark',
+    bookmarked: 'Bookmarked',
     removeBookmark: 'Remove bookmark',
     share: 'Share link',
     openInBrowser: 'Open in browser',
+    saveImages: 'Save all images',
   },
   links: {
     noApp: 'No app on this phone can open this link',
     copied: 'Link copied',
     notShared: 'Could not share the link',
+    popUp: 'Blocked a pop-up from {{host}}',
+    openPopUp: 'Open',
+  },
+  failed: {
+    title: "Can't load this page",
+    unreachable: 'Check your connection, then try again.',
+    refused: 'The site is not answering properly. Try again in a moment.',
+    elsewhere: 'It leads somewhere that Kkachi cannot show. Your browser may be able to.',
+    unstable: 'The page keeps reloading or closing. It may work in your browser.',
+  },
+  badLink: {
+    title: "Can't open this link",
+    message: 'Links open in Kkachi only when they lead to a community in its catalogue.',
+  },
+  shield: {
+    title: 'Ad blocking',
+    button: 'Ad blocking: {{state}}',
+    blocking_one: '{{count, number}} request stopped',
+    blocking_other: '{{count, number}} requests stopped',
+    allowedHere: 'Ads are allowed here',
+    off: 'Turned off',
+    detail: {
+      blocking: 'Ads and trackers that this page asked for.',
+      clean: 'This page has asked for no known ad or tracker.',
+      allowedHere: 'They are still blocked on other sites.',
+      off: 'Ads and trackers load on every site.',
+    },
+    allow: 'Allow ads on {{site}}',
+    allowHint: 'Try this if a page looks broken',
+    turnOn: 'Turn on ad blocking',
+    hosts: 'Stopped on this page',
+    otherHosts: 'Other hosts',
+  },
+  images: {
+    finding: 'Looking for images…',
+    saving: 'Saving {{current}} of {{total}}…',
+    saved_one: 'Saved {{count}} image',
+    saved_other: 'Saved {{count}} images',
+    savedSome: 'Saved {{saved}} of {{total}}',
+    overLimit: '{{result}}. This post has {{found, number}}, and the limit is {{limit}} per post.',
+    none: 'This post has no images to save',
+    unread: 'Could not save the images. Try again.',
+    denied: 'Allow Kkachi to add photos',
+    deniedWhy:
+      'Saving images needs permission to add them to your photo library. Kkachi never looks at the photos that are there.',
   },
 } as const;
 
 export const ko: Translation<typeof en> = {
+  frame: '게시글',
+  loading: '글을 불러오는 중',
+  appearance: '글자 크기와 테마',
   actions: {
     bookmark: '북마크',
+    bookmarked: '북마크됨',
     removeBookmark: '북마크 해제',
     share: '링크 공유',
     openInBrowser: '브라우저로 열기',
+    saveImages: '사진 모두 저장',
   },
   links: {
     noApp: '이 링크를 열 수 있는 앱이 없어요',
     copied: '링크를 복사했어요',
     notShared: '링크를 공유하지 못했어요',
+    popUp: '{{host}} 팝업을 막았어요',
+    openPopUp: '열기',
+  },
+  failed: {
+    title: '페이지를 불러올 수 없어요',
+    unreachable: '인터넷 연결을 확인하고 다시 시도해 주세요.',
+    refused: '사이트가 제대로 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
+    elsewhere: '까치에서 볼 수 없는 곳으로 연결돼요. 브라우저로 열어 보세요.',
+    unstable: '페이지가 자꾸 새로 열리거나 닫혀요. 브라우저로 열어 보세요.',
+  },
+  badLink: {
+    title: '열 수 없는 링크예요',
+    message: '까치가 지원하는 커뮤니티의 링크만 열 수 있어요.',
+  },
+  shield: {
+    title: '광고 차단',
+    button: '광고 차단: {{state}}',
+    blocking_other: '요청 {{count, number}}건을 막았어요',
+    allowedHere: '광고를 허용한 사이트예요',
+    off: '꺼져 있어요',
+    detail: {
+      blocking: '이 페이지가 불러오려던 광고와 추적기예요.',
+      clean: '이 페이지에서는 광고나 추적기를 찾지 못했어요.',
+      allowedHere: '다른 사이트에서는 계속 차단해요.',
+      off: '모든 사이트에서 광고가 그대로 보여요.',
+    },
+    allow: '{{site}} 광고 허용',
+    allowHint: '페이지가 깨져 보일 때 켜 보세요',
+    turnOn: '광고 차단 켜기',
+    hosts: '이 페이지에서 막은 곳',
+    otherHosts: '그 외',
+  },
+  images: {
+    finding: '사진을 찾는 중…',
+    saving: '{{total}}장 중 {{current}}장째 저장 중…',
+    saved_other: '사진 {{count}}장을 저장했어요',
+    savedSome: '{{total}}장 중 {{saved}}장을 저장했어요',
+    overLimit:
+      '{{result}}. 이 글에는 {{found, number}}장이 있지만 한 글에서 {{limit}}장까지만 저장할 수 있어요.',
+    none: '이 글에는 저장할 사진이 없어요',
+    unread: '사진을 저장하지 못했어요. 다시 시도해 주세요.',
+    denied: '사진 추가를 허용해 주세요',
+    deniedWhy:
+      '사진을 저장하려면 사진 보관함에 추가할 권한이 필요해요. 까치는 보관함에 있는 사진을 보지 않아요.',
   },
 };

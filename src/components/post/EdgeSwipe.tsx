@@ -1,0 +1,76 @@
+import { useNavigation } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { goBack } from '@/lib/go-back';
+import { themedStyles } from '@/theme/use-theme';
+
+interface EdgeSwipeProps {
+  /** The bars slide with the page, but the strip that takes the swipe keeps off their buttons. */
+  header: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+const STRIP_WIDTH = 24;
+const SLIDE = { duration: 180 };
+/** A flick counts for as far as it would coast in this time. */
+const COAST_SECONDS = 0.15;
+
+/** A screen that follows a finger from its left edge, and closes. On iOS the navigator does this itself. */
+export function EdgeSwipe({ header, footer, children }: EdgeSwipeProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const offset = useSharedValue(0);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  // Only for the length of a swipe, since a browser's keyboard reaches whatever is displayed.
+  function showScreenBeneath(isShown: boolean): void {
+    if (Platform.OS === 'web') navigation.setOptions({ presentation: isShown ? 'transparentModal' : 'card' });
+  }
+
+  const pan = Gesture.Pan()
+    .activeOffsetX(8)
+    .onStart(() => scheduleOnRN(showScreenBeneath, true))
+    .onUpdate(({ translationX }) => offset.set(Math.max(0, translationX)))
+    .onEnd(({ translationX, velocityX }, wasReleased) => {
+      // Android cancels the touch when it takes the swipe for its own Back.
+      const closes = wasReleased && translationX + velocityX * COAST_SECONDS > width / 3;
+      offset.set(
+        withTiming(closes ? width : 0, SLIDE, (finished) => {
+          if (!finished) return;
+          if (closes) scheduleOnRN(goBack);
+          else scheduleOnRN(showScreenBeneath, false);
+        }),
+      );
+    });
+
+  return (
+    <View style={styles.clip}>
+      {' '}
+      <Animated.View style={[styles.screen, slide]}>
+        {header}
+        <View style={styles.body}>
+          {children}
+          {Platform.OS !== 'ios' && (
+            <GestureDetector gesture={pan}>
+              <View collapsable={false} style={styles.strip} />
+            </GestureDetector>
+          )}
+        </View>
+        {footer}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  clip: { flex: 1, overflow: 'hidden' },
+  screen: { flex: 1, backgroundColor: colors.page, boxShadow: `0 0 24px ${colors.scrim}` },
+  body: { flex: 1 },
+  strip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: STRIP_WIDTH },
+}));
