@@ -6,7 +6,12 @@ import { fromRoot } from './project';
 export const EXPO_CLI = require.resolve('expo/bin/cli');
 
 /** Kkachi takes no hosted service, so Expo's tools have no reason to go online. */
-export const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_OFFLINE = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Otherwise the dev server downloads a desktop debugger and announces itself to the network.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 /**
  * Runs an Expo command with exactly these app settings, whatever the shell and `.env` files hold.
