@@ -2,9 +2,15 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components/shell/TabBar';
+import { selectUnreadAlertCount } from '@/lib/alerts/alerts-slice';
+import { useAppSelector } from '@/lib/store/hooks';
 
 export default function TabsLayout(): ReactNode {
+  const unreadAlerts = useAppSelector(selectUnreadAlertCount);
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} unreadAlerts={0} />} />
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} unreadAlerts={unreadAlerts} />}
+    />
   );
 }

@@ -1,9 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { HeaderBand } from '@/components/ui/HeaderBand';
-
-export default function AlertsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <HeaderBand title={t('common.tabs.alerts')} />;
-}
+export { AlertsScreen as default } from '@/components/alerts/AlertsScreen';

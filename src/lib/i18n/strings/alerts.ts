@@ -44,6 +44,7 @@ export const en = {
   timing: {
     title: 'How soon alerts arrive',
     brief: 'With Kkachi closed, alerts take 15 minutes or more on Android, and often hours on iPhone.',
+    more: 'Details',
     open: 'While Kkachi is open',
     openDetail: 'New deals arrive within about a minute of being posted.',
     android: 'Closed, on Android',
@@ -60,7 +61,7 @@ export const en = {
     sent: 'Test alert sent',
     failed: 'The test alert could not be sent. Check your connection.',
     title: 'Test alert',
-    body: 'Alerts are reaching this device.',
+    body: 'Alerts are reaching this device',
   },
   channel: { loud: 'Deal alerts', silent: 'Quiet hours and ended deals' },
   notification: {
@@ -113,6 +114,7 @@ export const ko: Translation<typeof en> = {
   timing: {
     title: '알림은 언제 오나요?',
     brief: '까치를 닫아 두면 Android는 15분 이상, iPhone은 몇 시간씩 알림이 늦을 수 있어요.',
+    more: '자세히',
     open: '까치를 열어 두었을 때',
     openDetail: '새 핫딜이 올라오고 1분쯤 안에 와요.',
     android: 'Android에서 닫았을 때',
@@ -130,7 +132,7 @@ export const ko: Translation<typeof en> = {
     sent: '테스트 알림을 보냈어요',
     failed: '테스트 알림을 보내지 못했어요. 연결을 확인해 주세요.',
     title: '테스트 알림',
-    body: '이 기기로 알림이 잘 오고 있어요.',
+    body: '이 기기로 알림이 잘 오고 있어요',
   },
   channel: { loud: '핫딜 알림', silent: '방해 금지 시간과 종료된 핫딜' },
   notification: {

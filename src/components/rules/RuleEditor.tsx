@@ -1,0 +1,79 @@
+import type { RuleConditions } from '@kkachi/contract/rule';
+import { useFormik } from 'formik';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+
+import { BackHeader } from '@/components/shared/BackHeader';
+import { LeaveGuard } from '@/components/shared/LeaveGuard';
+import { Page, PageScroll } from '@/components/ui/Page';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { readForm, toForm } from '@/lib/rules/rule-form';
+import { useRulePreview } from '@/lib/rules/use-rule-preview';
+
+import { AdviceNotice } from './AdviceNotice';
+import { PreviewCard } from './PreviewCard';
+import { RuleFields } from './RuleFields';
+import { SaveBar } from './SaveBar';
+import { useFieldScroll, type FieldRow } from './use-field-scroll';
+
+interface RuleEditorProps {
+  title: string;
+  initial: RuleConditions;
+  /** Words to offer as keywords. */
+  suggestions?: string[];
+  headerActions?: ReactNode;
+  /** Why no rule can be saved just now. */
+  refusal?: string;
+  /** True once the rule is saved or deleted, when leaving needs no question. */
+  isFinished: boolean;
+  onSave: (conditions: RuleConditions) => void;
+}
+
+const ROWS: FieldRow[] = ['includeKeywords', 'excludeKeywords', 'minUpvotes', 'sourceBoardIds'];
+
+export function RuleEditor({
+  title,
+  initial,
+  suggestions = [],
+  headerActions,
+  refusal,
+  isFinished,
+  onSave,
+}: RuleEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const scroll = useFieldScroll();
+  const form = useFormik({
+    initialValues: toForm(initial),
+    validate: (values) => readForm(values).problems,
+    onSubmit: async (values) => onSave(readForm(values).conditions),
+  });
+  // Typing never waits for the preview to be drawn.
+  const live = useRulePreview(useDeferredValue(form.values));
+
+  function save(): void {
+    const { problems } = readForm(form.values);
+    const refused = ROWS.find((row) => problems[row] ?? (row === 'minUpvotes' && problems.minComments));
+    if (refused) scroll.reveal(refused);
+    void form.submitForm();
+  }
+
+  return (
+    <Page>
+      {/* Android no longer resizes the window for the keyboard, so both platforms need the padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <BackHeader title={title} actions={headerActions} />
+        <PageScroll {...scroll.scrollProps}>
+          <RuleFields form={form} live={live} scroll={scroll} suggestions={suggestions} />
+          {live.advice && <AdviceNotice advice={live.advice} />}
+          <SectionTitle title={t('rules.preview.title')} />
+          <PreviewCard live={live} />
+        </PageScroll>
+        <SaveBar live={live} refusal={refusal} onSave={save} />
+      </KeyboardAvoidingView>
+      <LeaveGuard hasChanges={form.dirty && !isFinished} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

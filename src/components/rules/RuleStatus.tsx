@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import type { AlertRule } from '@/lib/rules/alert-rule';
+import { canNeverFire } from '@/lib/rules/rule-advice';
+import { describeSources } from '@/lib/rules/rule-words';
+import type { Tone } from '@/theme/palette';
+import { themedStyles } from '@/theme/use-theme';
+
+interface RuleStatusProps {
+  rule: AlertRule;
+  failingSources: readonly string[];
+}
+
+/** Whatever keeps a rule from alerting as it should. Nothing, when all is well. */
+export function RuleStatus({ rule, failingSources }: RuleStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const failing = rule.sourceBoardIds.filter((id) => failingSources.includes(id));
+  return (
+    <>
+      {rule.syncState === 'pending' && (
+        <Line icon="sync-outline" tone="muted" text={t('rules.status.pending')} />
+      )}
+      {rule.syncState === 'failed' && (
+        <Line icon="alert-circle" tone="danger" text={t('rules.status.failed')} />
+      )}
+      {rule.enabled && canNeverFire(rule) && (
+        <Line icon="warning" tone="warning" text={t('rules.status.neverFires')} />
+      )}
+      {rule.enabled && failing.length > 0 && (
+        <Line
+          icon="warning"
+          tone="warning"
+          text={t('rules.status.failing', { sources: describeSources(failing) })}
+        />
+      )}
+    </>
+  );
+}
+
+function Line({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name={icon} color={tone} size="caption" />
+      </View>
+      <AppText size="caption" weight="semibold" color={tone} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ space, type }) => ({
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tiny },
+  icon: { minHeight: type('caption').lineHeight, justifyContent: 'center' },
+  text: { flexShrink: 1 },
+}));
