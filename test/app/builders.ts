@@ -1,3 +1,5 @@
+import type { AlertEvent } from '../../src/lib/alerts/alert-event';
+import type { AlertsState } from '../../src/lib/alerts/alerts-slice';
 import type { UserBoard } from '../../src/lib/boards/user-board';
 import type { Bookmark } from '../../src/lib/bookmarks/bookmark';
 import type { AlertRule } from '../../src/lib/rules/alert-rule';
@@ -41,4 +43,43 @@ export function aRule(overrides: Partial<AlertRule> = {}): AlertRule {
     updatedAt: SOME_TIME,
     ...overrides,
   };
+}
+
+/** "Saved 1" is the newest. */
+export function manyBookmarks(count: number): Bookmark[] {
+  return Array.from({ length: count }, (_, index) =>
+    aBookmark({
+      postId: `clien:${index + 1}`,
+      title: `Saved ${index + 1}`,
+      url: `https://m.clien.net/service/board/jirum/${index + 1}`,
+      savedAt: new Date(Date.parse(SOME_TIME) - index * 60_000).toISOString(),
+    }),
+  );
+}
+
+export function anAlert(overrides: Partial<AlertEvent> = {}): AlertEvent {
+  const { ruleId = numberedId(1), postId = 'ppomppu:ppomppu-101' } = overrides;
+  return {
+    id: `${ruleId}:${postId}`,
+    ruleId,
+    postId,
+    boardId: 'ppomppu-ppomppu',
+    title: 'USB-C charger 65W',
+    url: 'https://m.ppomppu.co.kr/new/bbs_view.php?id=ppomppu&no=101',
+    upvotes: 42,
+    comments: 17,
+    ended: false,
+    spoiler: false,
+    adult: false,
+    keyword: 'charger',
+    receivedAt: SOME_TIME,
+    read: false,
+    announced: true,
+    ...overrides,
+  };
+}
+
+/** The stored alerts of a phone that received these, given newest first. */
+export function aHistory(history: AlertEvent[]): AlertsState {
+  return { history, seen: history.map(({ id, receivedAt }) => [id, Date.parse(receivedAt)]) };
 }
