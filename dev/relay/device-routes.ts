@@ -39,14 +39,14 @@ export function deviceRoutes(devices: Map<string, MemoryDevice>, boards: MemoryB
       const { pushToken } = await validBody(deviceBodySchema, c);
       if (!devices.has(id)) devices.set(id, new MemoryDevice(secret));
       ownDevice(c).pushToken = pushToken;
-      return c.body(null, 204);
+      return c.json({ ok: true });
     })
     .delete('/:deviceId', (c) => {
       secretOf(c);
       const id = idOf(c, 'deviceId');
       if (devices.has(id)) ownDevice(c);
       devices.delete(id);
-      return c.body(null, 204);
+      return c.json({ ok: true });
     })
     .get('/:deviceId/rules', (c) => c.json({ rules: [...ownDevice(c).rules.values()] }))
     .put('/:deviceId/rules/:ruleId', async (c) => {
@@ -58,11 +58,11 @@ export function deviceRoutes(devices: Map<string, MemoryDevice>, boards: MemoryB
       }
       device.rules.set(id, { id, ...rule });
       for (const post of boards.recentDeals(rule.sourceBoardIds).reverse()) device.check(post);
-      return c.body(null, 204);
+      return c.json({ ok: true });
     })
     .delete('/:deviceId/rules/:ruleId', (c) => {
       ownDevice(c).rules.delete(idOf(c, 'ruleId'));
-      return c.body(null, 204);
+      return c.json({ ok: true });
     })
     .get('/:deviceId/alerts', async (c) => {
       const device = ownDevice(c);
@@ -73,10 +73,10 @@ export function deviceRoutes(devices: Map<string, MemoryDevice>, boards: MemoryB
       const device = ownDevice(c);
       const { ids } = await validBody(ackBodySchema, c);
       for (const id of ids) device.inbox.delete(id);
-      return c.body(null, 204);
+      return c.json({ ok: true });
     })
     .post('/:deviceId/alerts/test', (c) => {
       ownDevice(c).deliver(makeTestAlert(randomUUID()));
-      return c.body(null, 204);
+      return c.json({ ok: true });
     });
 }

@@ -42,7 +42,7 @@ export function createMemoryApp(state: MemoryState): Hono<{ Bindings: HttpBindin
   app.route('/devices', deviceRoutes(state.devices, state.boards));
   app.post('/requests', async (c) => {
     state.requests.push(await validBody(communityRequestSchema, c));
-    return c.body(null, 204);
+    return c.json({ ok: true });
   });
   app.notFound(() => refusal('not_found', 'There is no such route').getResponse());
   return app;

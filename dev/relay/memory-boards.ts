@@ -3,20 +3,20 @@ import { feedItemSchema, type FeedItem } from '@kkachi/contract/feed';
 import { MINUTE_MS } from '@kkachi/contract/limits';
 import { isInAlertWindow } from '@kkachi/contract/match';
 import { titleMarks } from '@kkachi/contract/title-marks';
-import { z } from 'zod';
 
+import { DEFAULT_BOARD_ID } from '../sites/emit-request';
+import { STAND_INS } from '../sites/stand-ins';
 import { refusal, valid } from './refusal';
 
-export const emissionSchema = feedItemSchema.extend({ postNo: z.coerce.string() }).partial();
-export type Emission = z.infer<typeof emissionSchema>;
-
-const FIRST_POST_NUMBER = 500_000;
+export const emissionSchema = feedItemSchema.partial();
+export type Emission = Partial<FeedItem>;
 
 /** What the sites would list. */
 export class MemoryBoards {
   readonly failing = new Set<string>();
   private readonly posts = new Map<string, FeedItem[]>();
-  private lastNumber = FIRST_POST_NUMBER;
+  /** From the clock, since an app that remembers an earlier run would drop the alert of a reused number. */
+  private lastNumber = Date.now();
 
   /** In the order of the board's list. */
   items(boardId: string): FeedItem[] {
@@ -31,9 +31,8 @@ export class MemoryBoards {
       .sort((a, b) => Date.parse(b.postedAt) - Date.parse(a.postedAt));
   }
 
-  emit({ postNo, ...emission }: Emission): FeedItem {
-    const board = this.board(emission.boardId ?? DEAL_BOARDS[0]!.id);
-    if (postNo) emission.id = `${board.siteId}:${postNo}`;
+  emit(emission: Emission): FeedItem {
+    const board = this.board(emission.boardId ?? DEFAULT_BOARD_ID);
     const listed = this.items(board.id);
     const index = listed.findIndex((post) =>
       emission.id ? post.id === emission.id : post.title === emission.title,
@@ -72,12 +71,10 @@ export class MemoryBoards {
 
   private blankPost(board: Board, title = ''): Emission {
     const number = String(++this.lastNumber);
-    const url = new URL(board.url);
-    url.searchParams.set('no', number);
     return {
       boardId: board.id,
       id: `${board.siteId}:${number}`,
-      url: url.href,
+      url: STAND_INS[board.siteId].postUrl(board.key, number),
       author: 'magpie',
       postedAt: new Date().toISOString(),
       upvotes: 0,

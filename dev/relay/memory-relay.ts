@@ -18,7 +18,7 @@ export interface DeviceSnapshot {
 
 export interface MemoryRelay {
   url: string;
-  /** Lists a post and matches it. The same `id` or `postNo`, or else the same title, changes it. */
+  /** Lists a post and matches it. The same `id`, or without one the same title, changes that post. */
   emit(emission: Emission): FeedItem;
   /** Appends older posts, titled "Post 1" onwards unless described. Only a later rule matches them. */
   fill(boardId: string, count: number, describe?: (index: number) => Emission): FeedItem[];
