@@ -6,6 +6,7 @@ import { AppProviders } from '@/components/shell/AppProviders';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { LaunchGate } from '@/components/shell/LaunchGate';
 import { RootStack } from '@/components/shell/RootStack';
+import { SaveWarning } from '@/components/shell/SaveWarning';
 import { store } from '@/lib/store/store';
 
 void preventAutoHideAsync();
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactNode {
     <AppProviders store={store}>
       <LaunchGate>
         <RootStack />
+        <SaveWarning />
       </LaunchGate>
     </AppProviders>
   );

@@ -1,9 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { HeaderBand } from '@/components/ui/HeaderBand';
-
-export default function SettingsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <HeaderBand title={t('common.tabs.settings')} />;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

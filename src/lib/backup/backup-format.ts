@@ -13,11 +13,11 @@ export const BACKUP_LIMITS = { megabytes: 10, depth: 16, bookmarks: 50_000, othe
 export const BACKUP_MAX_BYTES = BACKUP_LIMITS.megabytes * 1_000_000;
 
 /** Checks a list's length before its items, so that millions of bad ones are refused at once. */
-function bounded<List extends z.ZodType<unknown, unknown[]>>(
-  list: List,
+function bounded<Item>(
+  list: z.ZodType<Item[]>,
   maxLength: number = BACKUP_LIMITS.otherLists,
-): z.ZodType<z.output<List>> {
-  return z.custom<z.input<List>>((value) => Array.isArray(value) && value.length <= maxLength).pipe(list);
+): z.ZodType<Item[]> {
+  return z.custom<unknown>((value) => Array.isArray(value) && value.length <= maxLength).pipe(list);
 }
 
 const conditions = ruleConditionsSchema.shape;
