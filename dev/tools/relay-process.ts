@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
 import { fromRoot } from './project';
 import { supervise, type Supervised } from './supervise';
@@ -8,32 +9,40 @@ export interface RelayLogEntry extends Record<string, unknown> {
   msg?: string;
 }
 
-export interface RelayProcess extends Supervised {
-  port: number;
+export interface RelayAddresses {
+  url: string;
+  metricsUrl?: string;
+}
+
+export const RELAY_FROM_SOURCE = ['--import', 'tsx', fromRoot('relay/src/cli.ts')];
+
+/** Follows a relay's log, and resolves once it serves. Null when it ends without having served. */
+export function followRelayLog(
+  log: Readable,
+  onLine: (line: string) => void,
+): Promise<RelayAddresses | null> {
+  return new Promise((resolve) => {
+    createInterface(log)
+      .on('line', onLine)
+      .on('line', (line) => line.includes('"relay listening"') && resolve(JSON.parse(line)))
+      .on('close', () => resolve(null));
+  });
 }
 
 /** Starts the real relay as `npm run relay` does, and resolves once it serves. */
 export async function spawnRelay(
   settings: Record<string, string | undefined>,
   onLog?: (entry: RelayLogEntry) => void,
-): Promise<RelayProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'relay/src/cli.ts'], {
+): Promise<Supervised & { port: number }> {
+  const child = spawn(process.execPath, RELAY_FROM_SOURCE, {
     cwd: fromRoot(),
     env: { ...process.env, LOG_LEVEL: 'info', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const relay = supervise(child);
-
-  const port = await new Promise<number>((resolve, reject) => {
-    let lastLine = '';
-    createInterface(child.stdout).on('line', (line) => {
-      lastLine = line;
-      const entry: RelayLogEntry = line.startsWith('{') ? JSON.parse(line) : { msg: line };
-      if (entry.msg === 'relay listening') resolve(Number(new URL(String(entry.url)).port));
-      else onLog?.(entry);
-    });
-    relay.ended.then(() => reject(new Error(`The relay could not start. ${lastLine}`)), reject);
-  });
-
-  return { ...relay, port };
+  const addresses = await followRelayLog(child.stdout, (line) =>
+    onLog?.(line.startsWith('{') ? JSON.parse(line) : { msg: line }),
+  );
+  if (!addresses) throw new Error('The relay could not start.');
+  return { ...relay, port: Number(new URL(addresses.url).port) };
 }
