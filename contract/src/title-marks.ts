@@ -18,14 +18,14 @@ const WARNING_TAG = /^(?:후방|[약강]?스포|[약극]?혐|스압|데이터|�
 const ADULT_PHRASES = [
   /후방주의|엄빠 ?주의|🔞/,
   /(?<![가-힣])약후(?:방|짤|주의)?(?![가-힣])/,
-  /(?<![ㄱ-ㅣ])(?:ㅇ?ㅎㅂ(?:ㅈㅇ)?|ㅇㅎㅈㅇ)(?![ㄱ-ㅣ])/,
+  /(?<![ㄱ-ㅣ])(?:[ㅇㄱ]?ㅎㅂ(?:ㅈㅇ)?|ㅇㅎㅈㅇ)(?![ㄱ-ㅣ])/,
   // After a month, 19금 is Friday the 19th.
   /(?<![\d~]|\d[/.-]|\d월 ?)19금(?!요|토|까지)/,
   /^[([]?19[)\]]/,
   // Before a unit, a leading 19 is a quantity.
   /^19 (?!(?:인치|개입?|시간?|분|초|일|년|살|세기?|[만천]?원|[만천억명종매팩봉캔병권장화회])(?:[간에의째차]|까지|부터)?(?![가-힣]))[가-힣]/,
-  // A leading ㅇㅎ is also "aha", and then the sentence ends as a realisation does.
-  /^ㅇㅎ (?!.*(?:네|구나|군|구만|거였어)요?[^가-힣]*$)/,
+  // A bare ㅇㅎ at either end is also "aha", and then the sentence ends as a realisation does.
+  /^(?=ㅇㅎ |.* ㅇㅎ$)(?!.*(?:네|구나|군|구만|거였어)요?[^가-힣]*$)/,
 ];
 
 /** A tag may name the work first, as in `원피스스포)`. An expo and a streamers' group only end alike. */
