@@ -1,11 +1,9 @@
 import type { Board } from '@kkachi/contract/catalogue';
-import type { Document, Element, ParentNode } from 'domhandler';
-import { removeElement } from 'domutils';
 import { decodeBuffer } from 'encoding-sniffer';
 
 import type { ListedPost } from './listed-post';
 import { listAddress } from './page-addresses';
-import { MarkupLimitError, parseMarkup } from './parse-markup';
+import { MarkupLimitError, parseMarkup, type Element } from './parse-markup';
 import { rowToPost } from './row-to-post';
 import { all, has } from './select';
 import type { Layout } from './site-reader';
@@ -34,6 +32,8 @@ const MAX_ROWS = 500;
 const FEW_POSTS = 10;
 const FEED_ROOT = /<(?:rss|feed)[\s>]/;
 const WALL = /challenge-error-text|cf-chl|<title>Just a moment|보안 검사|error code: 10\d\d|너무 많은 요청/;
+// One replacement character can be a site's own careless cut.
+const GARBLED = /\uFFFD.*\uFFFD/;
 const NO_RESULTS = /(?:결과|게시물|글)[이가] (?:없|존재하지 않)습니다/;
 
 function failed(cause: string): ListReading {
@@ -47,19 +47,19 @@ function notAList(text: string): ListReading {
 
 /** An unclosed tag puts later rows inside an earlier one, which must not take their counts and marks. */
 function separateRows(rows: Element[]): Element[] {
-  const known = new Set<ParentNode>(rows);
+  const known = new Set(rows);
   for (const row of rows) {
     let ancestor = row.parent;
     while (ancestor && !known.has(ancestor)) ancestor = ancestor.parent;
-    if (ancestor) removeElement(row);
+    if (ancestor) row.parent?.children.splice(row.parent.children.indexOf(row), 1);
   }
   return rows;
 }
 
-function readDocument(text: string, document: Document, layout: Layout, context: ListContext): ListReading {
+function readDocument(text: string, document: Element, layout: Layout, context: ListContext): ListReading {
   const { board, now, page = 1, search = false } = context;
   const address = SITE_READERS[board.siteId].listAddress(board.key, page);
-  const elements = separateRows(all(document, layout.rows).slice(0, MAX_ROWS));
+  const elements = separateRows(all(document, layout.rows, MAX_ROWS));
   const rows = elements.flatMap((element) => layout.read(element, board) ?? []);
   const listed = rows.flatMap((row) => rowToPost(row, board, now, address) ?? []);
   const posts = [...new Map(listed.map((post) => [post.id, post])).values()];
@@ -69,7 +69,10 @@ function readDocument(text: string, document: Document, layout: Layout, context:
     if (!has(document, layout.frame) && !(search && NO_RESULTS.test(text))) return notAList(text);
     if (!search && page === 1) return failed('the list has no posts: a wall or a redesign');
   }
-  // Reading on with every count at 0 would silence alerts while the board looked well.
+  // Reading on with garbled titles, or every count at 0, would silence alerts while the board looked well.
+  if (posts.filter((post) => GARBLED.test(post.title)).length > posts.length / 2) {
+    return failed('the titles are garbled: the page is not in the charset that it or its header names');
+  }
   if (board.alertable && posts.length > FEW_POSTS && rows.every((row) => row.upvotes === undefined)) {
     return failed('no row shows its upvotes: a redesign');
   }
@@ -91,7 +94,7 @@ export function readList({ bytes, charset }: PageBody, context: ListContext): Li
   try {
     return readDocument(text, parseMarkup(text, isFeed), layout, context);
   } catch (error) {
-    if (error instanceof MarkupLimitError) return failed(`the page is ${error.message}`);
+    if (error instanceof MarkupLimitError) return failed(`the page ${error.message}`);
     throw error;
   }
 }

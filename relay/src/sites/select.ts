@@ -1,25 +1,58 @@
-import { compile } from 'css-select';
-import { isText, type AnyNode, type Element, type ParentNode } from 'domhandler';
-import { findAll, findOne, textContent } from 'domutils';
+import { compile, type Options } from 'css-select';
 
-type Scope = ParentNode | null | undefined;
+import type { Element } from './parse-markup';
+
+type Node = Element | string;
+type Scope = Element | null | undefined;
 type Matcher = (element: Element) => boolean;
+
+function isElement(node: Node): node is Element {
+  return typeof node !== 'string';
+}
+
+function gatherText(node: Node, isUnwanted?: Matcher): string {
+  if (!isElement(node)) return node;
+  return isUnwanted?.(node) ? '' : node.children.map((child) => gatherText(child, isUnwanted)).join('');
+}
+
+const adapter: Options<Node, Element>['adapter'] = {
+  isTag: isElement,
+  getName: (element) => element.name,
+  getAttributeValue: (element, name) => element.attribs[name],
+  hasAttrib: (element, name) => name in element.attribs,
+  getParent: (element) => element.parent,
+  getChildren: (node) => (isElement(node) ? node.children : []),
+  getSiblings: (node) => (isElement(node) && node.parent ? node.parent.children : [node]),
+  prevElementSibling: (node) => (isElement(node) ? node.previous : null),
+  getText: (node) => gatherText(node),
+  removeSubsets: (nodes) => nodes,
+};
 
 // Selectors are constants of the readers, so this stays small.
 const matchers = new Map<string, Matcher>();
 
 function matcher(selector: string): Matcher {
   let compiled = matchers.get(selector);
-  if (!compiled) matchers.set(selector, (compiled = compile<AnyNode, Element>(selector)));
+  if (!compiled) matchers.set(selector, (compiled = compile(selector, { adapter })));
   return compiled;
 }
 
-export function all(scope: Scope, selector: string): Element[] {
-  return scope ? findAll(matcher(selector), scope.children) : [];
+function collect(scope: Scope, matches: Matcher, limit: number, found: Element[] = []): Element[] {
+  for (const child of scope?.children ?? []) {
+    if (found.length >= limit) break;
+    if (!isElement(child)) continue;
+    if (matches(child)) found.push(child);
+    collect(child, matches, limit, found);
+  }
+  return found;
+}
+
+export function all(scope: Scope, selector: string, limit = Infinity): Element[] {
+  return collect(scope, matcher(selector), limit);
 }
 
 export function first(scope: Scope, selector: string): Element | undefined {
-  return (scope && findOne(matcher(selector), scope.children)) ?? undefined;
+  return all(scope, selector, 1)[0];
 }
 
 export function is(element: Element, selector: string): boolean {
@@ -34,8 +67,12 @@ export function attribute(scope: Scope, selector: string, name: string): string 
   return first(scope, selector)?.attribs[name];
 }
 
-export function textOf(node: AnyNode | null | undefined): string | undefined {
-  return node ? textContent(node).trim() : undefined;
+export function textOf(element: Scope): string | undefined {
+  return element ? gatherText(element).trim() : undefined;
+}
+
+export function textOutside(element: Element, unwanted: string): string {
+  return gatherText(element, matcher(unwanted)).trim();
 }
 
 export function text(scope: Scope, selector: string): string | undefined {
@@ -44,12 +81,8 @@ export function text(scope: Scope, selector: string): string | undefined {
 
 /** Text without the badges and counts that sit inside it. Highlighted search words stay. */
 export function textExcept(scope: Scope, selector: string, unwanted: string): string | undefined {
-  const isUnwanted = matcher(unwanted);
-  const gather = (node: AnyNode): string => {
-    if (isText(node)) return node.data;
-    return 'attribs' in node && !isUnwanted(node) ? node.children.map(gather).join('') : '';
-  };
-  return first(scope, selector)?.children.map(gather).join('').trim();
+  const element = first(scope, selector);
+  return element && textOutside(element, unwanted);
 }
 
 /** The groups that `pattern` captures from a link's address; none when it does not match. */

@@ -1,5 +1,6 @@
 import type { Board } from '@kkachi/contract/catalogue';
-import type { Element } from 'domhandler';
+
+import type { Element } from './parse-markup';
 
 /** One row as the site words it. Shared code turns these texts into counts, times and addresses. */
 export interface Row {

@@ -81,7 +81,7 @@ describe.each(SITES)('the reader of $id', ({ id }) => {
 
   it('refuses deep nesting and endless elements', () => {
     expect(read(page + '<x>'.repeat(200_000)).cause).toContain('nested');
-    expect(read(page + '<br/>'.repeat(200_000)).cause).toContain('nodes');
+    expect(read(page + '<br/>'.repeat(200_000)).cause).toContain('elements');
   });
 });
 

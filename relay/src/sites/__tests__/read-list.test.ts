@@ -69,6 +69,12 @@ describe('a list', () => {
     ]);
   });
 
+  it("finds Ruliweb's ended mark in its thumbnail view, where another link wraps it", () => {
+    const page = `<tr class="table_body"><td><a href="#"><div><span>[종료]</span>
+      <a class="subject_link" href="/market/board/1020/read/7">콜라</a></div></a><span class="time">날짜 16:26</span></td></tr>`;
+    expect(read(page, { boardId: 'ruliweb-1020' }).posts).toMatchObject([{ title: '콜라', ended: true }]);
+  });
+
   it('has more pages, unless it is a short page of search results', () => {
     expect(read(list(row())).hasMore).toBe(true);
     expect(read(list(row()), { search: true }).hasMore).toBe(false);
@@ -94,7 +100,12 @@ describe('a page with no posts', () => {
   });
 });
 
-describe('a redesign that would silence alerts', () => {
+describe('a change that would silence alerts', () => {
+  it('fails when the page is not in the charset that it names', () => {
+    const page = `<meta charset="euc-kr">${list(row({ title: '무선 블루투스 이어폰 (13,260원/무료)' }))}`;
+    expect(read(page)).toEqual(failure('charset'));
+  });
+
   it('fails when the upvotes have moved', () => {
     expect(read(fullList().replaceAll('baseList-rec', 'votes'))).toEqual(failure('upvotes'));
   });

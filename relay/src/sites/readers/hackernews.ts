@@ -1,5 +1,3 @@
-import { nextElementSibling } from 'domutils';
-
 import { all, attribute, captures, text, textOf } from '../select';
 import { paged, type SiteReader } from '../site-reader';
 
@@ -12,7 +10,7 @@ export const hackernews: SiteReader = {
     rows: 'tr.athing',
     read(row) {
       const no = row.attribs.id;
-      const details = nextElementSibling(row);
+      const details = row.next;
       const upvotes = text(details, '.score');
       // Job adverts have no score.
       if (!no || upvotes === undefined) return null;
@@ -25,7 +23,7 @@ export const hackernews: SiteReader = {
         time: time && `${time}Z`,
         author: text(details, '.hnuser'),
         upvotes,
-        comments: all(details, 'a[href*="item?"]')
+        comments: all(details, 'a[href*="item?"]', 2)
           .map(textOf)
           .find((label) => label?.includes('comment')),
       };

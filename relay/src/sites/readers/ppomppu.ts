@@ -1,5 +1,4 @@
-import type { Element } from 'domhandler';
-
+import type { Element } from '../parse-markup';
 import { all, attribute, has, queryWord, text, textOf } from '../select';
 import { paged, type Row, type SiteReader } from '../site-reader';
 
@@ -21,7 +20,8 @@ function readRow(row: Element, listKey: string): Row | null {
   const [hotTime, hotVotes] = listKey === HOT ? all(row, '.board_date') : [];
   return {
     ...post,
-    title: all(row, 'a.baseList-title').map(textOf).find(Boolean),
+    // The hot list wraps its title link in an empty twin.
+    title: all(row, 'a.baseList-title', 2).map(textOf).find(Boolean),
     time: attribute(row, 'td[title*=":"]', 'title') ?? text(row, '.baseList-time') ?? textOf(hotTime),
     author: text(row, '.list_name, .baseList-name') || attribute(row, '.list_name img', 'alt'),
     upvotes: text(row, '.baseList-rec') ?? textOf(hotVotes),

@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 
-import { all, attribute, backgroundImage, captures, first, text, textExcept, textOf } from '../select';
+import { attribute, backgroundImage, captures, text, textExcept, textOutside } from '../select';
 import { paged, type Row, type SiteReader } from '../site-reader';
 
 const SITE = 'https://bbs.ruliweb.com';
@@ -37,7 +37,7 @@ export const ruliweb: SiteReader = {
         comments: text(row, '.num_reply'),
         thumbnail: backgroundImage(row, 'a.thumbnail'),
         category: text(row, '.divsn'),
-        ended: all(first(row, 'a.subject_link')?.parent, 'span').map(textOf).includes('[종료]'),
+        ended: textOutside(row, 'a.subject_link, .writer, .nick').includes('[종료]'),
       };
     },
   },
