@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { listen } from '../tools/listen';
 import { answerList } from './answer-list';
 import { emitRequestSchema, type EmitRequest } from './emit-request';
+import { answerPostPage } from './post-pages/handler';
 import { PostStore } from './post-store';
 import { catalogueBoard, expectedItem } from './site-post';
 import { STAND_INS } from './stand-ins';
@@ -51,14 +52,14 @@ function createApp(store: PostStore): Hono {
     return svg ? context.body(svg, 200, { 'Content-Type': 'image/svg+xml' }) : context.notFound();
   });
 
-  app.get('/:host/*', async (context) => {
+  app.get('/:host/*', (context) => {
     const { pathname, search } = new URL(context.req.url);
     const address = `https:/${pathname}${search}`;
     if (!URL.canParse(address)) return context.notFound();
     const url = new URL(address);
     const site = findSiteByHost(url.hostname);
     const list = site && answerList(url, site.id, store);
-    return list ?? context.notFound();
+    return list ?? answerPostPage(url, { post: store.itemAt(url) }) ?? context.notFound();
   });
 
   return app.onError((error, context) => {

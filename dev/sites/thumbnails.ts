@@ -1,4 +1,4 @@
-import { DRAWINGS, type Layer, type Tone } from './drawings';
+import { DRAWINGS, type Layer, type Picture, type Tone } from './drawings';
 
 type Palette = Record<Tone | 'top' | 'bottom', string>;
 
@@ -11,7 +11,12 @@ const PALETTES: Palette[] = [
   { top: '#e2f4f7', bottom: '#b5e0e8', soft: '#97d5e0', mid: '#2b9db3', dark: '#144d5a' },
 ].map((palette) => ({ ...palette, white: '#ffffff' }));
 
-export const PALETTE_COUNT = PALETTES.length;
+const ORANGE = 1;
+
+/** Neighbours in a feed take different colours, except that a blue tangerine would look wrong. */
+export function thumbnailName(picture: Picture, place: number): string {
+  return `${picture}-${picture === 'fruit' ? ORANGE : place % PALETTES.length}`;
+}
 
 function draw(layers: Layer[], palette: Palette): string {
   const paths = layers.map(([tone, path, strokeWidth]) =>

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { BOARDS } from '@kkachi/contract/catalogue';
+import { BOARDS, SITES } from '@kkachi/contract/catalogue';
 import robotsParser from 'robots-parser';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
@@ -79,6 +79,14 @@ describe('the stand-in sites', () => {
     for (const path of new Set(paths)) {
       expect(await (await get(`https://img.zod.kr${path}`)).text()).toMatch(/^<svg /);
     }
+  });
+
+  it.each(SITES)("serve a post's page at its address on $id", async (site) => {
+    const post = sites.emit({
+      boardId: BOARDS.find((board) => board.siteId === site.id).id,
+      title: 'A fine charger',
+    });
+    expect(await (await get(post.url)).text()).toContain('A fine charger');
   });
 });
 

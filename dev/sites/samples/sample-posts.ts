@@ -2,7 +2,7 @@ import { BOARDS, type Board } from '@kkachi/contract/catalogue';
 import { DAY_MS, MINUTE_MS } from '@kkachi/contract/limits';
 
 import type { SitePost } from '../site-post';
-import { PALETTE_COUNT } from '../thumbnails';
+import { thumbnailName } from '../thumbnails';
 import { chance, choose } from './chance';
 import type { Headline } from './chatter';
 import { headlines } from './headlines';
@@ -30,8 +30,7 @@ function inventPost(
     author: names.map((parts, place) => choose(parts, luck(place))).join(''),
     upvotes: Math.round(heat + 5 * luck('upvotes')),
     comments: Math.round((heat * 0.7 + 9) * luck('comments')),
-    thumbnail:
-      picture && luck('plain') > 0.08 ? `${picture}-${(index * 5 + board.id.length) % PALETTE_COUNT}` : null,
+    thumbnail: picture && luck('plain') > 0.08 ? thumbnailName(picture, index + board.id.length) : null,
     ended: board.group === 'deal' && index % 11 === 3,
   };
 }
