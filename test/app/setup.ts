@@ -1,5 +1,7 @@
 import { scheduler } from './fake-background-tasks';
+import { disk } from './fake-file-system';
 import { keychain } from './fake-keychain';
+import { photoLibrary } from './fake-media-library';
 import { tray } from './fake-notifications';
 import { phoneStorage } from './fake-storage';
 
@@ -18,9 +20,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-file-system', () => jest.requireActual('./fake-file-system').fileSystem);
+jest.mock('expo-media-library', () => jest.requireActual('./fake-media-library').mediaLibrary);
+jest.mock('react-native-webview', () => jest.requireActual('./fake-web-view'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fake-keychain').secureStore);
 jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications').expoNotifications);
 jest.mock('expo-task-manager', () => jest.requireActual('./fake-background-tasks').taskManager);
 jest.mock('expo-background-task', () => jest.requireActual('./fake-background-tasks').backgroundTask);
 
-beforeEach(() => [phoneStorage, keychain, tray, scheduler].forEach((fake) => fake.reset()));
+beforeEach(() =>
+  [phoneStorage, disk, photoLibrary, keychain, tray, scheduler].forEach((fake) => fake.reset()),
+);
