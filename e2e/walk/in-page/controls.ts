@@ -3,6 +3,8 @@ import { isScroller, isShown, quote } from './boxes';
 
 const ROLES = ['button', 'link', 'switch', 'checkbox', 'radio', 'tab', 'slider', 'menuitem', 'option'];
 const CONTROL = ['button', 'a[href]', 'input', 'textarea', ...ROLES.map((role) => `[role="${role}"]`)].join();
+// A dialog's focus trap has an empty stop at each end.
+const FOCUSABLE = '[tabindex="0"]:not([role="presentation"]:empty)';
 
 function labelOf(element: Element): string {
   const labels = element.getAttribute('aria-labelledby')?.split(' ') ?? [];
@@ -23,7 +25,7 @@ function faultsOf(element: Element): string[] {
 }
 
 export function findControlFaults(): string[] {
-  return [...document.querySelectorAll(`${CONTROL}, [tabindex="0"]`)]
+  return [...document.querySelectorAll(`${CONTROL}, ${FOCUSABLE}`)]
     .filter((element) => isShown(element) && !element.closest('[aria-hidden="true"]'))
     .filter((element) => element.matches(CONTROL) || !isScroller(element))
     .flatMap(faultsOf);
