@@ -39,5 +39,6 @@ export function useBoardActivity(isWatched: boolean): BoardActivity {
         .map(({ boardId }) => boardId),
     shallowEqual,
   );
-  return { unreadIds, failingIds: ids.filter((id) => statuses?.[id]?.failing) };
+  const failingIds = useMemo(() => ids.filter((id) => statuses?.[id]?.failing), [ids, statuses]);
+  return { unreadIds, failingIds };
 }

@@ -108,3 +108,7 @@ export function atPlace(feed: Feed, place: string | null): Feed {
 export function canPage({ page, hasMore, refresh, paging }: Feed): boolean {
   return page > 0 && hasMore && !refresh.isRunning && !paging.isRunning;
 }
+
+export function hasHeldPosts({ held, items }: Feed): boolean {
+  return held !== null && unlisted(held.items, items).length > 0;
+}

@@ -4,6 +4,7 @@ import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/too
 
 import { allDataDeleted, historyCleared } from '@/lib/store/shared-actions';
 
+import type { DealOrder } from './deal-order';
 import { atPlace, withFirstPage, withNextPage, type Feed } from './feed';
 import type { Trouble } from './trouble';
 
@@ -11,6 +12,7 @@ import type { Trouble } from './trouble';
 interface FeedsState {
   byKey: Partial<Record<string, Feed>>;
   leftAt: Record<string, number>;
+  dealOrder: DealOrder;
 }
 
 type FeedAction<Payload> = PayloadAction<{ key: string } & Payload>;
@@ -18,7 +20,7 @@ type FeedAction<Payload> = PayloadAction<{ key: string } & Payload>;
 // After this long, people come back for what is new and not for where they were.
 const PLACE_KEPT_MS = 30 * MINUTE_MS;
 
-const initialState: FeedsState = { byKey: {}, leftAt: {} };
+const initialState: FeedsState = { byKey: {}, leftAt: {}, dealOrder: 'newest' };
 
 // Works on the plain feed: a draft would wrap each of its thousands of posts in a proxy.
 function change(state: FeedsState, key: string, update: (feed: Feed) => Feed): void {
@@ -48,6 +50,13 @@ export const feedsSlice = createSlice({
     placeChanged(state, { payload: { key, place } }: FeedAction<{ place: string | null }>) {
       change(state, key, (feed) => (feed.place === place ? feed : atPlace(feed, place)));
     },
+    /** Does nothing to a feed that has been sent back to its top. */
+    placeRefined(state, { payload: { key, place } }: FeedAction<{ place: string }>) {
+      change(state, key, (feed) => (feed.place === null ? feed : { ...feed, place }));
+    },
+    dealOrderChosen(state, { payload }: PayloadAction<DealOrder>) {
+      state.dealOrder = payload;
+    },
     pageRequested(state, { payload: { key, page } }: FeedAction<{ page: number }>) {
       const load = loadOf(page);
       change(state, key, (feed) => ({ ...feed, [load]: { ...feed[load], isRunning: true } }));
@@ -69,6 +78,14 @@ export const feedsSlice = createSlice({
   },
 });
 
-export const { feedOpened, feedLeft, placeChanged, pageRequested, pageArrived, pageFailed } =
-  feedsSlice.actions;
+export const {
+  feedOpened,
+  feedLeft,
+  placeChanged,
+  placeRefined,
+  dealOrderChosen,
+  pageRequested,
+  pageArrived,
+  pageFailed,
+} = feedsSlice.actions;
 export const { selectFeed } = feedsSlice.selectors;

@@ -49,7 +49,7 @@ export const en = {
     title: 'Request a community',
     intro: 'Tell us which board you miss. The ones that most people ask for come first.',
     siteName: 'Site name',
-    siteNameExample: 'What the community is called',
+    siteNameHint: 'What the community is called',
     boardAddress: 'Board address',
     boardAddressHint: 'The page that lists its posts',
     nameMissing: 'Enter the site’s name',
@@ -66,12 +66,6 @@ export const en = {
     sent: {
       title: 'Request sent',
       message: 'Thank you. If we can add {{site}}, it will appear in the Catalogue.',
-    },
-    discard: {
-      title: 'Discard this request?',
-      message: 'What you typed has not been sent.',
-      confirm: 'Discard',
-      keep: 'Keep editing',
     },
   },
 } as const;
@@ -120,7 +114,7 @@ export const ko: Translation<typeof en> = {
     title: '커뮤니티 추가 요청',
     intro: '보고 싶은 게시판을 알려 주세요. 요청이 많은 곳부터 살펴볼게요.',
     siteName: '사이트 이름',
-    siteNameExample: '커뮤니티 이름',
+    siteNameHint: '흔히 부르는 이름이면 돼요',
     boardAddress: '게시판 주소',
     boardAddressHint: '글 목록이 보이는 페이지의 주소',
     nameMissing: '사이트 이름을 입력해 주세요',
@@ -137,12 +131,6 @@ export const ko: Translation<typeof en> = {
     sent: {
       title: '요청을 보냈어요',
       message: '고마워요. {{site}} 게시판이 추가되면 전체 게시판에서 볼 수 있어요.',
-    },
-    discard: {
-      title: '작성을 그만둘까요?',
-      message: '입력한 내용은 아직 보내지 않았어요.',
-      confirm: '그만두기',
-      keep: '계속 쓰기',
     },
   },
 };

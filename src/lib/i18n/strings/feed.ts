@@ -49,12 +49,10 @@ export const en = {
   quickMenu: { title: 'Quick menu' },
   menu: {
     open: 'More options',
-    openFor: 'More options: {{title}}',
     post: 'Post',
     deal: 'Deal',
     bookmarked: 'Added to Bookmarks',
     unbookmarked: 'Removed from Bookmarks',
-    alertMe: 'Alert me about deals like this',
     why: 'Why no alert?',
   },
 } as const;
@@ -111,12 +109,10 @@ export const ko: Translation<typeof en> = {
   quickMenu: { title: '빠른 이동' },
   menu: {
     open: '더보기',
-    openFor: '더보기: {{title}}',
     post: '게시글',
     deal: '핫딜',
     bookmarked: '북마크에 추가했어요',
     unbookmarked: '북마크에서 뺐어요',
-    alertMe: '비슷한 핫딜 알림 받기',
     why: '왜 알림이 안 왔나요?',
   },
 };

@@ -1,0 +1,84 @@
+import type { Board } from '@kkachi/contract/catalogue';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { HeaderBand, HeaderButton } from '@/components/ui/HeaderBand';
+import { Page } from '@/components/ui/Page';
+import { useContentStyle } from '@/components/ui/use-content-style';
+import { hapticTick } from '@/lib/haptic-tick';
+import { useTheme } from '@/theme/use-theme';
+
+import { BoardOptions } from './BoardOptions';
+import { EditableBoard } from './EditableBoard';
+import { useBoardEdits } from './use-board-edits';
+
+interface BoardEditorProps {
+  boards: Board[];
+  onDone: () => void;
+}
+
+export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const edits = useBoardEdits();
+  const [options, setOptions] = useState<{ board: Board; isOpen: boolean } | null>(null);
+
+  const renderBoard = useCallback<SortableGridRenderItem<Board>>(
+    ({ item: board, index }) => (
+      <EditableBoard
+        board={board}
+        place={index + 1}
+        count={boards.length}
+        onOptions={() => setOptions({ board, isOpen: true })}
+        onRemove={() => edits.remove(board)}
+      />
+    ),
+    [boards.length, edits],
+  );
+
+  return (
+    <Page>
+      <HeaderBand
+        title={t('boards.edit.title')}
+        subtitle={t('boards.edit.hint')}
+        actions={
+          <HeaderButton
+            icon="checkmark"
+            fill="onHeader"
+            color="headerStart"
+            label={t('common.done')}
+            onPress={onDone}
+          />
+        }
+      />
+      <Animated.ScrollView ref={scroller} contentContainerStyle={useContentStyle()}>
+        <Sortable.Grid
+          data={boards}
+          renderItem={renderBoard}
+          rowGap={space.small}
+          scrollableRef={scroller}
+          customHandle
+          dragActivationDelay={0}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          inactiveItemOpacity={1}
+          onDragStart={hapticTick}
+          onOrderChange={hapticTick}
+          onDragEnd={({ data, toIndex }) => edits.move(data[toIndex]!, toIndex)}
+        />
+      </Animated.ScrollView>
+      {options && (
+        <BoardOptions
+          {...options}
+          position={boards.indexOf(options.board)}
+          count={boards.length}
+          edits={edits}
+          onClose={() => setOptions({ ...options, isOpen: false })}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { findBoard } from '@kkachi/contract/catalogue';
+import { Redirect, router } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { QuickMenu } from '@/components/boards/QuickMenu';
+import { Page } from '@/components/ui/Page';
+import { ALL_DEALS } from '@/lib/feed/feed-source';
+
+import { AllDealsFeed } from './AllDealsFeed';
+import { BoardFeed } from './BoardFeed';
+
+/** A board or All deals. The Quick menu swaps one for another in place, so Back always leads to Boards. */
+export function FeedScreen({ listId }: { listId: string }): ReactNode {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setIsMenuOpen(true), []);
+  const jumpTo = useCallback((boardId: string) => {
+    setIsMenuOpen(false);
+    router.setParams({ boardId });
+  }, []);
+
+  const board = findBoard(listId);
+  if (!board && listId !== ALL_DEALS) return <Redirect href="/" />;
+  return (
+    <Page>
+      {board ? (
+        <BoardFeed key={board.id} board={board} onQuickMenu={openMenu} />
+      ) : (
+        <AllDealsFeed onQuickMenu={openMenu} />
+      )}
+      <QuickMenu
+        isOpen={isMenuOpen}
+        currentId={listId}
+        onChoose={jumpTo}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </Page>
+  );
+}

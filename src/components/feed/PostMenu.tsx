@@ -1,0 +1,96 @@
+import { findBoard } from '@kkachi/contract/catalogue';
+import type { FeedItem } from '@kkachi/contract/feed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLinkActions } from '@/components/post/use-link-actions';
+import { WhyNoAlert } from '@/components/rules/WhyNoAlert';
+import { ListRow } from '@/components/ui/ListRow';
+import { Divider } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { useToast } from '@/components/ui/Toast';
+import { useBookmark } from '@/lib/bookmarks/use-bookmark';
+import { openRuleLike } from '@/lib/rules/open-editor';
+
+/** Kept after closing, so that the sheet still has its content as it slides away. */
+export interface PostMenuState {
+  post: FeedItem;
+  view: 'actions' | 'why';
+  isOpen: boolean;
+}
+
+interface PostMenuProps {
+  menu: PostMenuState;
+  onChange: (menu: PostMenuState) => void;
+}
+
+export function PostMenu({ menu, onChange }: PostMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { post, view, isOpen } = menu;
+  const { isBookmarked, toggle } = useBookmark({ ...post, postId: post.id });
+  const { shareLink, openOutside } = useLinkActions();
+  const isDeal = findBoard(post.boardId)?.alertable ?? false;
+
+  const close = (): void => onChange({ ...menu, isOpen: false });
+  const closeAnd = (act: () => void) => (): void => {
+    close();
+    act();
+  };
+
+  function toggleBookmark(): void {
+    toggle();
+    showToast({ message: t(isBookmarked ? 'feed.menu.unbookmarked' : 'feed.menu.bookmarked') });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={close}
+      title={view === 'why' ? t('feed.menu.why') : t(isDeal ? 'feed.menu.deal' : 'feed.menu.post')}
+      subtitle={post.title}
+      closeLabel={t('common.close')}
+    >
+      {view === 'why' && <WhyNoAlert post={post} onLeave={close} />}
+      {view === 'actions' && (
+        <>
+          <ListRow
+            icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+            label={t(isBookmarked ? 'post.actions.removeBookmark' : 'post.actions.bookmark')}
+            trailing={null}
+            onPress={closeAnd(toggleBookmark)}
+          />
+          <ListRow
+            icon="share-outline"
+            label={t('post.actions.share')}
+            trailing={null}
+            onPress={closeAnd(() => shareLink({ title: post.title, url: post.url }))}
+          />
+          <ListRow
+            icon="open-outline"
+            label={t('post.actions.openInBrowser')}
+            trailing={null}
+            onPress={closeAnd(() => openOutside(post.url))}
+          />
+        </>
+      )}
+      {view === 'actions' && isDeal && (
+        <>
+          <Divider />
+          <ListRow
+            icon="notifications-outline"
+            tone="hot"
+            label={t('rules.likeThis')}
+            onPress={closeAnd(() => openRuleLike(post))}
+          />
+          <ListRow
+            icon="help-circle-outline"
+            tone="warning"
+            label={t('feed.menu.why')}
+            onPress={() => onChange({ ...menu, view: 'why' })}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
