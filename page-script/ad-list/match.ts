@@ -1,5 +1,5 @@
 import { AD_HOSTS } from './hosts';
-import { AD_PATHS } from './paths';
+import { AD_FILES, AD_PATHS } from './paths';
 
 const hosts = new Set(AD_HOSTS);
 const paths = new Map(Object.entries(AD_PATHS));
@@ -12,5 +12,7 @@ export function findAdHost({ hostname, pathname, search }: URL): string | null {
     const domain = labels.slice(index).join('.');
     return hosts.has(domain) || paths.get(domain)?.some((start) => path.startsWith(start));
   });
-  return listed ? host : null;
+  const file = pathname.slice(pathname.lastIndexOf('/') + 1);
+  const isLoader = file.includes('.js') && AD_FILES.some((name) => file.startsWith(name));
+  return host && (listed || isLoader) ? host : null;
 }

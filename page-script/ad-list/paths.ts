@@ -9,14 +9,18 @@ export const AD_PATHS: Record<string, string[]> = {
   'google.com': ['/adsense/', '/ads/', '/pagead/', '/afs/'],
   'google.co.kr': ['/ads/', '/pagead/'],
 
-  'bobaedream.co.kr': ['/banner/'],
+  'bobaedream.co.kr': ['/banner/', '/partner/special/'],
   'dealbada.com': ['/data/banner/'],
   'dcinside.com': ['/ad/', '/_js/ad.js'],
   'dogdrip.net': ['/modules/dnad/'],
   'etoland.co.kr': ['/data/banner/'],
   'humoruniv.com': ['/js/adpost', '/images/adpost/'],
+  'inven.co.kr': ['/common/lib/js/zicf.js', '/common/lib/style/ad.css'],
   'ppomppu.co.kr': ['/js/wtg_ads.js', '/banner/'],
   'quasarzone.co.kr': ['/banner/'],
   'quasarzone.com': ['/banner/'],
-  'ruliweb.com': ['/assets/js/d/ad.js'],
+  'ruliweb.com': ['/assets/js/d/ad.js', '/view/view.js'],
 };
+
+/** How the networks' loaders are named, for the sites that serve their own copies. */
+export const AD_FILES = ['adsbygoogle.js', 'gpt.js', 'prebid', 'pubads_impl', 'show_ads'];

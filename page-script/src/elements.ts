@@ -30,6 +30,13 @@ export function holdsText(element: Element): boolean {
   return false;
 }
 
+/** The pixels that the markup gives an element; 0 for a side that it leaves open. */
+export function declaredSize(element: HTMLElement): { width: number; height: number } {
+  const read = (side: 'width' | 'height'): number =>
+    Number((element.style[side] || element.getAttribute(side))?.replace('px', '')) || 0;
+  return { width: read('width'), height: read('height') };
+}
+
 export function whenParsed(callback: () => void): void {
   if (document.readyState === 'loading')
     document.addEventListener('readystatechange', callback, { once: true });

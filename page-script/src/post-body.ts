@@ -27,9 +27,13 @@ const BODY_SELECTORS: Record<SiteId, string[]> = {
   hackernews: ['.fatitem'],
 };
 
+export function bodySelectors(siteId: SiteId | undefined): string[] {
+  return siteId ? BODY_SELECTORS[siteId] : [];
+}
+
 /** The parts of the post's body, or none where the site's layout is not known. */
 export function findPostBody(siteId: SiteId | undefined): HTMLElement[] {
-  const selector = siteId && BODY_SELECTORS[siteId].find((each) => document.querySelector(each));
+  const selector = bodySelectors(siteId).find((each) => document.querySelector(each));
   // Only the first match of each part counts: later ones are comments or other posts.
   return selector?.split(',').flatMap((part) => document.querySelector<HTMLElement>(part) ?? []) ?? [];
 }

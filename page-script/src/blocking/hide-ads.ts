@@ -2,6 +2,7 @@ import type { SiteId } from '@kkachi/contract/catalogue';
 
 import { adSelectors } from '../../ad-list/selectors';
 import { beforePaint, elementsIn, isElement, whenParsed } from '../elements';
+import { bodySelectors } from '../post-body';
 import { createSheet } from '../restyling/sheet';
 import { BLOCKED_MARK } from './ad-filter';
 
@@ -9,10 +10,13 @@ const EMPTIED_MARK = 'data-kkachi-emptied';
 const AD_LABEL = /^\s*(ad|ads|advertisement|sponsored|광고|스폰서)\s*$/i;
 const TAKES_NO_ROOM = 'script, style, link, noscript, br';
 
-export function selectorsOfAds(siteId: SiteId | undefined): string[] {
-  // One selector that this engine does not know must not void the rest.
-  const known = adSelectors(siteId).filter((selector) => CSS.supports(`selector(${selector})`));
-  return [...known, `[${BLOCKED_MARK}]`, `[${EMPTIED_MARK}]`];
+const COMMENTS = ['[class*="comment" i]', '[class*="reply" i]', '[class*="cmt" i]'];
+
+/** Sites also put an ad's class on the box that holds both ads and comments, so whatever holds content is spared. */
+export function selectorOfAds(siteId: SiteId | undefined): string {
+  const content = [...bodySelectors(siteId), ...COMMENTS].join();
+  // Inside `:is`, a selector that this engine does not know cannot void the rest.
+  return `:is(${adSelectors(siteId).join()}):not(html, body, :has(${content})), [${BLOCKED_MARK}], [${EMPTIED_MARK}]`;
 }
 
 function holdsOnlyAds(box: HTMLElement, ads: string): boolean {
@@ -62,8 +66,7 @@ function closeGaps(ads: string): void {
 }
 
 export function hideAds(siteId: SiteId | undefined): void {
-  const selectors = selectorsOfAds(siteId);
-  const sheet = createSheet();
-  for (const selector of selectors) sheet.add(selector, { display: 'none' });
-  closeGaps(selectors.join());
+  const ads = selectorOfAds(siteId);
+  createSheet().add(ads, { display: 'none' });
+  closeGaps(ads);
 }

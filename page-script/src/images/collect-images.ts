@@ -3,7 +3,8 @@ import type { SiteId } from '@kkachi/contract/catalogue';
 import { findAdHost } from '../../ad-list/match';
 import { MESSAGE_LIMITS } from '../../message-limits';
 import type { PageMessageOf } from '../../protocol';
-import { selectorsOfAds } from '../blocking/hide-ads';
+import { selectorOfAds } from '../blocking/hide-ads';
+import { declaredSize } from '../elements';
 import { findPostBody } from '../post-body';
 import { findFullSize } from './full-size';
 
@@ -40,14 +41,13 @@ async function isWorthSaving(address: string, image: HTMLImageElement): Promise<
   const loaded = image.currentSrc === address && image.naturalWidth > 0 ? image : await probe(address);
   if (loaded) return isLarge(loaded.naturalWidth, loaded.naturalHeight);
   // A photo that will not load is kept, so that the reader is told that it could not be saved.
-  const declared = (side: 'width' | 'height'): number =>
-    Number(image.getAttribute(side) ?? image.style[side].replace('px', '')) || Infinity;
-  return isLarge(declared('width'), declared('height'));
+  const { width, height } = declaredSize(image);
+  return isLarge(width || Infinity, height || Infinity);
 }
 
 function findCandidates(siteId: SiteId | undefined): Map<string, HTMLImageElement> {
   const body = findPostBody(siteId);
-  const ads = selectorsOfAds(siteId).join();
+  const ads = selectorOfAds(siteId);
   const isTheAuthors = (image: Element): boolean =>
     body.some((part) => part.contains(image) && !part.contains(image.closest(FURNITURE)?.parentNode ?? null));
 

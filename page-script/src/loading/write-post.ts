@@ -1,7 +1,7 @@
 import type { PageConfig } from '../../page-options';
 import { parseAddress } from '../address';
-import { attributeOf, editTags, withAttribute, type Tag } from '../markup';
-import { HELD_REFRESH } from '../navigation/guard-navigation';
+import { editTags } from '../markup';
+import { holdRefresh } from '../navigation/refresh';
 import type { Post } from './fetch-post';
 import { declareEncoding, declareEncodingOnNewElements } from './legacy-encoding';
 
@@ -15,11 +15,6 @@ function enforce(policy: string): void {
     content: policy,
   });
   document.head.append(meta);
-}
-
-function holdRefresh(tag: Tag): Tag | null {
-  const refreshes = tag.name === 'meta' && attributeOf(tag, 'http-equiv')?.toLowerCase() === 'refresh';
-  return refreshes ? withAttribute(tag, 'http-equiv', HELD_REFRESH) : null;
 }
 
 /** The web build's frame would otherwise look for the post's files at the app's address. */

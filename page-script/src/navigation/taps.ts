@@ -4,15 +4,17 @@ import { isElement } from '../elements';
 const TAP_LIFETIME_MS = 1500;
 const CONTROLS = 'a, area, button, input, select, summary, label, [onclick], [role="button"], [role="link"]';
 
-export interface Tap {
-  /** The address of the tapped link as written, or null for a control that acts by script. */
-  address: string | null;
-}
-
 interface TapHandlers {
   onControl(): void;
-  /** Called after the page's own handlers, unless one of them took the tap. */
-  onLink(address: string, event: Event): void;
+  /** Called after the page's own handlers, unless one of them took the click, which may be a script's. */
+  onLink(address: string, click: Event): void;
+}
+
+export interface Taps {
+  /** Whether the reader has just tapped a link or control, and that tap has opened nothing yet. */
+  isUnspent(): boolean;
+  /** The same, but the answer is yes only once for each tap. */
+  spend(): boolean;
 }
 
 /** Calls back after the last listener that the event reaches, even if the page stops it on the way. */
@@ -27,39 +29,39 @@ function afterListeners(event: Event, callback: () => void): void {
   setTimeout(() => listening.abort());
 }
 
-export interface Taps {
-  /** The reader's recent tap on a link or control, unless it has already opened something. */
-  current(): Tap | null;
-  spend(): void;
+/** Pop-unders ride on a tap anywhere in the page, so a tap on plain text opens nothing. */
+function isControl(element: HTMLElement): boolean {
+  if (element.contains(document.body)) return false;
+  return element.matches(CONTROLS) || getComputedStyle(element).cursor === 'pointer';
 }
 
 export function watchTaps(handlers: TapHandlers): Taps {
-  let tap: Tap | null = null;
-  let expiry: number | undefined;
+  let unspent: Event | null = null;
 
-  function onClick(event: Event): void {
-    const path = event.composedPath().filter(isElement);
-    const href = path.find((element) => element.matches('a[href], area[href]'))?.getAttribute('href') ?? null;
-    const address = href === null || /^\s*javascript:/i.test(href) ? null : href;
-
-    // Pop-unders ride on a tap anywhere in the page, so a tap on plain text opens nothing.
-    const onControl = path.some(
-      (each) =>
-        !each.contains(document.body) &&
-        (each.matches(CONTROLS) || getComputedStyle(each).cursor === 'pointer'),
-    );
-    if (event.isTrusted && onControl) {
-      tap = { address: address?.startsWith('#') ? null : address };
-      clearTimeout(expiry);
-      expiry = setTimeout(() => (tap = null), TAP_LIFETIME_MS);
+  function onClick(click: Event): void {
+    const path = click.composedPath().filter(isElement);
+    if (click.isTrusted && path.some(isControl)) {
+      unspent = click;
+      setTimeout(() => unspent === click && (unspent = null), TAP_LIFETIME_MS);
       handlers.onControl();
     }
-    if (address === null) return;
-    afterListeners(event, () => {
-      if (!event.defaultPrevented) handlers.onLink(address, event);
+
+    const link = path.find((element) => element.matches('a[href], area[href]'));
+    if (!link) return;
+    afterListeners(click, () => {
+      // Read only now, since sites swap in their affiliate address as the link is tapped.
+      const address = link.getAttribute('href') ?? '';
+      if (!click.defaultPrevented && !/^\s*javascript:/i.test(address)) handlers.onLink(address, click);
     });
   }
 
   addEventListener('click', onClick, true);
-  return { current: () => tap, spend: () => void (tap = null) };
+  return {
+    isUnspent: () => unspent !== null,
+    spend() {
+      const spent = unspent;
+      unspent = null;
+      return spent !== null;
+    },
+  };
 }

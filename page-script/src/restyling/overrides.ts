@@ -1,3 +1,4 @@
+import { elementsIn } from '../elements';
 import { createSheet, type Declarations } from './sheet';
 
 export interface Overrides {
@@ -52,25 +53,29 @@ export function createOverrides(attribute: string): Overrides {
     const key = JSON.stringify(declarations);
     const known = rules.get(key);
     if (known !== undefined) return known;
+    if (rules.size === 0) sheet.add(`[${attribute}], [${attribute}] *`, NO_RESTYLING_TRANSITIONS);
     const name = String(rules.size);
     rules.set(key, name);
-    sheet.add(`[${attribute}="${name}"]`, { ...NO_RESTYLING_TRANSITIONS, ...declarations });
+    sheet.add(`[${attribute}="${name}"]`, declarations);
     return name;
   }
 
+  function set(element: HTMLElement, declarations: Declarations): void {
+    const rule = ruleFor(declarations);
+    reinstate(element);
+    demote(element, Object.keys(declarations));
+    if (element.getAttribute(attribute) !== rule) element.setAttribute(attribute, rule);
+  }
+
   return {
-    set(element, declarations) {
-      const rule = ruleFor(declarations);
-      reinstate(element);
-      demote(element, Object.keys(declarations));
-      if (element.getAttribute(attribute) !== rule) element.setAttribute(attribute, rule);
-    },
+    set,
     has: (element) => element.hasAttribute(attribute),
     clear() {
-      for (const element of document.querySelectorAll<HTMLElement>(`[${attribute}]`)) {
-        reinstate(element);
-        element.removeAttribute(attribute);
-      }
+      const elements = elementsIn(document, `[${attribute}]`);
+      for (const element of elements) set(element, {});
+      // Measuring applies the page's own style while transitions are still held off.
+      elements[0]?.getBoundingClientRect();
+      for (const element of elements) element.removeAttribute(attribute);
       rules.clear();
       sheet.clear();
     },

@@ -47,6 +47,10 @@ export function watchPage(inlineStyle: RegExp, onChange: (root: Node) => void): 
     if (isStylesheet(target)) onChange(document);
   };
   document.addEventListener('load', onLoad, options);
+  const onTransition = ({ target, propertyName }: TransitionEvent): void => {
+    if (isElement(target) && propertyName.match(inlineStyle)) onChange(target);
+  };
+  document.addEventListener('transitionend', onTransition, options);
   // Turning the phone can bring other media queries into force.
   matchMedia('(orientation: portrait)').addEventListener('change', () => onChange(document), options);
 

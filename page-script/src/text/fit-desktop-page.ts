@@ -1,6 +1,6 @@
 import type { SiteId } from '@kkachi/contract/catalogue';
 
-import { beforePaint, elementsIn, lineage, whenParsed } from '../elements';
+import { beforePaint, declaredSize, elementsIn, lineage, whenParsed } from '../elements';
 import { findPostBody } from '../post-body';
 import { createOverrides, type Overrides } from '../restyling/overrides';
 import { createSheet, type Declarations } from '../restyling/sheet';
@@ -46,6 +46,11 @@ function takeDeviceWidth(): void {
 
 function asColumn(box: HTMLElement): Declarations {
   const { display, position, whiteSpace, paddingLeft, paddingRight, flexDirection } = getComputedStyle(box);
+  if (position === 'absolute') {
+    // A menu that sticks out is pulled in, but a wing from beside the page would then lie over the post.
+    const isWing = box.getBoundingClientRect().left >= document.documentElement.clientWidth;
+    return isWing ? { ...FULL_WIDTH, position: 'static' } : { left: 'auto', right: '0', 'margin-right': '0' };
+  }
   return {
     ...FULL_WIDTH,
     'padding-left': `min(${paddingLeft}, 6px)`,
@@ -65,13 +70,24 @@ function stack(columns: Overrides, boxes: HTMLElement[]): boolean {
   return changes.length > 0;
 }
 
+/** A photo or player with a declared size would keep its height as it narrows. */
+function keepProportions(columns: Overrides): void {
+  const narrowed = elementsIn(document, 'img, video, iframe')
+    .map((media) => ({ media, ...declaredSize(media) }))
+    .filter(({ media, width, height }) => height > 0 && media.offsetWidth > 0 && media.offsetWidth < width);
+  for (const { media, width, height } of narrowed) {
+    columns.set(media, { height: 'auto', 'aspect-ratio': `${width} / ${height}` });
+  }
+}
+
 /** The outermost boxes that run off the screen, or that squeeze sentences into a sliver. */
 function findMisfits(columns: Overrides, parent: HTMLElement, pageWidth: number): HTMLElement[] {
   return (Array.from(parent.children) as HTMLElement[]).flatMap((box) => {
     const { left, right, width, height } = box.getBoundingClientRect();
     if (width + height === 0) return [];
     const { position, overflowX } = getComputedStyle(box);
-    if (position === 'absolute' || position === 'fixed') return [];
+    if (position === 'fixed') return [];
+    if (position === 'absolute') return right + scrollX > pageWidth + 1 ? [box] : [];
     const offScreen = right + scrollX > pageWidth + 1 || (left + scrollX < -1 && right > 0);
     const squeezed = width < NARROWEST_COLUMN_PX && height > width && box.innerText.length > SENTENCE_LENGTH;
     if ((offScreen || squeezed) && !columns.has(box)) return withRow(box, parent);
@@ -98,8 +114,9 @@ export function fitDesktopPage(siteId: SiteId | undefined): void {
   function reflow(): void {
     stack(columns, findPostBody(siteId).flatMap(lineage));
     for (let round = 0; round < ROUNDS; round += 1) {
-      if (!stack(columns, findMisfits(columns, document.body, document.documentElement.clientWidth))) return;
+      if (!stack(columns, findMisfits(columns, document.body, document.documentElement.clientWidth))) break;
     }
+    keepProportions(columns);
   }
 
   whenParsed(() => {
