@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { alertsReplySchema, type Alert } from '@kkachi/contract/alert';
 import { errorReplySchema } from '@kkachi/contract/errors';
@@ -78,5 +79,15 @@ export class TestDevice {
 
   async acknowledge(alerts: Pick<Alert, 'id'>[]): Promise<void> {
     await this.expectSuccess('POST', '/alerts/ack', { ids: alerts.map(({ id }) => id) });
+  }
+}
+
+/** Waits until the relay, which needs a METRICS_PORT, holds exactly this many calls. */
+export async function untilHolding({ metricsUrl }: { metricsUrl?: string }, calls: number): Promise<void> {
+  const signal = AbortSignal.timeout(40_000);
+  for (;;) {
+    const metrics = await (await fetch(`${metricsUrl}/metrics`, { signal })).text();
+    if (metrics.includes(`\nkkachi_held_connections ${calls}\n`)) return;
+    await sleep(20);
   }
 }

@@ -60,6 +60,7 @@ CREATE TABLE "listings" (
 	"adult" boolean NOT NULL,
 	"ended" boolean NOT NULL,
 	"spoiler" boolean NOT NULL,
+	"judged" boolean NOT NULL,
 	CONSTRAINT "listings_post_key_board_key_pk" PRIMARY KEY("post_key","board_key")
 );
 --> statement-breakpoint

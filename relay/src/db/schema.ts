@@ -140,6 +140,8 @@ export const listings = pgTable(
     adult: boolean('adult').notNull(),
     ended: boolean('ended').notNull(),
     spoiler: boolean('spoiler').notNull(),
+    /** It was inside its 24 hours when stored, so it has been matched against every rule. */
+    judged: boolean('judged').notNull(),
   },
   (table) => [primaryKey({ columns: [table.postKey, table.boardKey] })],
 );

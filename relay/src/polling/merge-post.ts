@@ -7,7 +7,7 @@ import { TIME_PRECISIONS, type ListedPost } from '../sites/listed-post';
 export type PostRow = typeof posts.$inferSelect;
 export type ListingRow = typeof listings.$inferSelect;
 export type PostTime = Pick<PostRow, 'postedAt' | 'timePrecision'>;
-export type ListingFacts = Omit<ListingRow, 'postKey' | 'boardKey'>;
+export type ListingFacts = Omit<ListingRow, 'postKey' | 'boardKey' | 'judged'>;
 
 const LARGEST_COUNT = 2 ** 31 - 1;
 

@@ -56,13 +56,13 @@ export async function storePosts(
     .leftJoin(listings, and(eq(listings.postKey, posts.key), eq(listings.boardKey, boardKey)))
     .where(inArray(posts.id, ids));
   const known = new Map(rows.map(({ post, listing }) => [post.id, { post, listing: listing ?? undefined }]));
-  const isRecent = ({ postedAt }: PostRow): boolean => isInAlertWindow(postedAt.toISOString(), now);
 
   const result: StoredPage = { changedPosts: 0, alerts: 0 };
   for (const seen of worthStoring(page, now)) {
     const stored = known.get(seen.id);
     const post = await storeTime(queries, seen, now, stored?.post);
-    const listing = { postKey: post.key, boardKey, ...mergeListing(seen, stored?.listing) };
+    const judged = isInAlertWindow(post.postedAt.toISOString(), now);
+    const listing = { postKey: post.key, boardKey, judged, ...mergeListing(seen, stored?.listing) };
     if (post === stored?.post && isDeepStrictEqual(listing, stored.listing)) continue;
 
     result.changedPosts++;
@@ -70,9 +70,8 @@ export async function storePosts(
       .insert(listings)
       .values(listing)
       .onConflictDoUpdate({ target: [listings.postKey, listings.boardKey], set: listing });
-    if (!isRecent(post)) continue;
-    const judged = stored && isRecent(stored.post) ? stored.listing : undefined;
-    result.alerts += await recordAlertsOfListing(queries, listing, judged);
+    const lastJudged = stored?.listing?.judged ? stored.listing : undefined;
+    if (judged) result.alerts += await recordAlertsOfListing(queries, listing, lastJudged);
   }
 
   if (result.changedPosts > 0) await queries.execute(sql`notify listings`);

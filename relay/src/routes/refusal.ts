@@ -39,6 +39,8 @@ export function answerError(error: Error, c: Call, logger: Logger): Response {
     c.header('Retry-After', String(Math.max(1, Math.ceil(retryAfterMs / 1000))));
     c.header('Access-Control-Expose-Headers', 'Retry-After');
   }
+  // The rest of a half-read body stands in the way of any further call.
+  if (c.env.incoming.readableDidRead && !c.env.incoming.complete) c.header('Connection', 'close');
   if (code === 'missing_secret') c.header('WWW-Authenticate', 'Bearer');
   return c.json({ error: { code, message } } satisfies ErrorReply, ERROR_STATUS[code]);
 }

@@ -31,12 +31,13 @@ export const DONE = { ok: true } as const;
 export const DONE_REPLIES = replies(z.object({ ok: z.literal(true) }));
 
 export function limitBody(kilobytes: number): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: kilobytes * 1024,
-    onError() {
-      throw new Refusal('body_too_large', `This body can have at most ${kilobytes} KB`);
-    },
-  });
+  const maxSize = kilobytes * 1024;
+  function refuse(): never {
+    throw new Refusal('body_too_large', `This body can have at most ${kilobytes} KB`);
+  }
+  const countBytes = bodyLimit({ maxSize, onError: refuse });
+  // Hono's check opens the body, and an opened body that is left unread stalls the connection's next call.
+  return (c, next) => (Number(c.req.header('Content-Length')) > maxSize ? refuse() : countBytes(c, next));
 }
 
 export function sendJsonBytes(
