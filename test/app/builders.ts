@@ -1,3 +1,5 @@
+import type { FeedItem } from '@kkachi/contract/feed';
+
 import type { AlertEvent } from '../../src/lib/alerts/alert-event';
 import type { AlertsState } from '../../src/lib/alerts/alerts-slice';
 import type { UserBoard } from '../../src/lib/boards/user-board';
@@ -82,4 +84,23 @@ export function anAlert(overrides: Partial<AlertEvent> = {}): AlertEvent {
 /** The stored alerts of a phone that received these, given newest first. */
 export function aHistory(history: AlertEvent[]): AlertsState {
   return { history, seen: history.map(({ id, receivedAt }) => [id, Date.parse(receivedAt)]) };
+}
+
+export function aPost(overrides: Partial<FeedItem> = {}): FeedItem {
+  const { postId: id, boardId, title, url } = aBookmark();
+  return {
+    id,
+    boardId,
+    title,
+    url,
+    author: 'sam',
+    postedAt: SOME_TIME,
+    upvotes: 42,
+    comments: 17,
+    thumbnailUrl: null,
+    adult: false,
+    ended: false,
+    spoiler: false,
+    ...overrides,
+  };
 }
