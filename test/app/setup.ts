@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { scheduler } from './fake-background-tasks';
 import { disk } from './fake-file-system';
 import { keychain } from './fake-keychain';
