@@ -9,10 +9,15 @@ export const disk = {
   files: new Map<string, Uint8Array>(),
   folders: new Set([CACHE]),
   site: noSite,
+  /** What the person chooses in a file or folder picker; null to cancel. */
+  picked: null as string | null,
+  shared: [] as string[],
   reset() {
     this.files = new Map();
     this.folders = new Set([CACHE]);
     this.site = noSite;
+    this.picked = null;
+    this.shared = [];
   },
 };
 
@@ -74,6 +79,16 @@ class File {
     return bytes;
   }
 
+  async bytes() {
+    return this.bytesSync();
+  }
+
+  write(text: string) {
+    // Writing over a longer file leaves its tail behind, as on Android's document providers.
+    const bytes = Buffer.from(text);
+    disk.files.set(this.uri, new Uint8Array(Buffer.concat([bytes, this.bytesSync().subarray(bytes.length)])));
+  }
+
   open() {
     const bytes = this.bytesSync();
     return { readBytes: (length: number) => bytes.slice(0, length), close: () => undefined };
@@ -103,6 +118,18 @@ class Directory {
     return disk.folders.has(this.uri);
   }
 
+  static async pickDirectoryAsync() {
+    if (disk.picked === null) throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+    return new Directory(disk.picked);
+  }
+
+  createFile(name: string) {
+    const file = new File(this, name);
+    claim(file.uri);
+    disk.files.set(file.uri, new Uint8Array());
+    return file;
+  }
+
   create() {
     claim(this.uri);
     disk.folders.add(this.uri);
@@ -121,4 +148,22 @@ export const fileSystem = {
   Directory,
   FileMode: { ReadOnly: 'r' },
   Paths: { cache: new Directory(CACHE) },
+};
+
+export const documentPicker = {
+  async getDocumentAsync({ type = '*/*' }) {
+    // The provider calls every file octet-stream, so a narrower filter leaves nothing to choose.
+    if (disk.picked === null || type !== '*/*') return { canceled: true, assets: null };
+    const uri = `${CACHE}picked`;
+    disk.files.set(uri, new File(disk.picked).bytesSync());
+    return { canceled: false, assets: [{ uri, mimeType: 'application/octet-stream' }] };
+  },
+};
+
+export const sharing = {
+  async shareAsync(uri: string) {
+    if (!uri.startsWith('file:') || !disk.files.has(uri))
+      throw new Error('Only local file URLs are supported');
+    disk.shared.push(uri);
+  },
 };

@@ -23,6 +23,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('expo-file-system', () => jest.requireActual('./fake-file-system').fileSystem);
+jest.mock('expo-document-picker', () => jest.requireActual('./fake-file-system').documentPicker);
+jest.mock('expo-sharing', () => jest.requireActual('./fake-file-system').sharing);
 jest.mock('expo-media-library', () => jest.requireActual('./fake-media-library').mediaLibrary);
 jest.mock('react-native-webview', () => jest.requireActual('./fake-web-view'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fake-keychain').secureStore);

@@ -31,7 +31,7 @@ export function AboutScreen(): ReactNode {
         <Card style={styles.identity}>
           <Image
             source={require('@/assets/images/icon.png')}
-            alt={t('settings.about.mark')}
+            accessibilityLabel={t('settings.about.mark')}
             style={styles.icon}
           />
           <AppText size="display" weight="bold">

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const en = {
   export: {
     label: 'Backup',
-    hint: 'Boards, bookmarks, rules and settings in one file',
+    hint: 'Boards, bookmarks, rules and settings',
     folder: 'Save to a folder',
     share: 'Send to another app',
     download: 'Download',

@@ -1,4 +1,4 @@
-import { manyBookmarks } from '@test/app/backup-files';
+import { longBookmarks } from '@test/app/backup-files';
 import { aBookmark, aRule } from '@test/app/builders';
 import { phoneStorage } from '@test/app/fake-storage';
 import { launchStore } from '@test/app/launch-store';
@@ -89,7 +89,7 @@ describe('a launch', () => {
   });
 
   it('drops an unreadable cache without asking', async () => {
-    phoneStorage.rows.set('kkachi:feedCache', 'garbage');
+    phoneStorage.rows.set('kkachi:cache', 'garbage');
     expect((await launchStore()).getState().storage.status).toBe('open');
   });
 });
@@ -109,8 +109,8 @@ describe('a save', () => {
 
   it('drops a cache to make room for user data', async () => {
     const store = await launchStore();
-    phoneStorage.rows.set('kkachi:feedCache', 'x'.repeat(5_000_000));
-    await save(store, { bookmarks: manyBookmarks(5000) });
+    phoneStorage.rows.set('kkachi:cache', 'x'.repeat(5_000_000));
+    await save(store, { bookmarks: longBookmarks(5000) });
     expect((await launchStore()).getState().bookmarks.items).toHaveLength(5000);
   });
 

@@ -1,0 +1,101 @@
+import { aBookmark, aHistory, anAlert, aRule, someBoards } from '@test/app/builders';
+import { connectRelay } from '@test/app/connect-relay';
+import { disk } from '@test/app/fake-file-system';
+import { renderInApp } from '@test/app/render-in-app';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { RestoreHost } from '@/components/backup/RestoreHost';
+import { selectUserData } from '@/lib/backup/select-user-data';
+import { syncRules } from '@/lib/rules/sync-rules';
+
+import { DataSettings } from '../DataSettings';
+
+const DOCUMENTS = 'content://documents/';
+
+const relay = connectRelay();
+
+function showSettings() {
+  disk.folders.add(DOCUMENTS);
+  return renderInApp(
+    <RestoreHost>
+      <DataSettings />
+    </RestoreHost>,
+    {
+      boards: { items: someBoards('zod-deal') },
+      bookmarks: { items: [aBookmark()] },
+      rules: { items: [aRule()] },
+      alerts: aHistory([anAlert()]),
+      opened: { postIds: ['zod:1'] },
+      settings: { textScale: 1.3 },
+    },
+  );
+}
+
+async function press(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('acceptance 11: a backup saved to a folder brings everything back after deleting all data', async () => {
+  const store = await showSettings();
+  const before = selectUserData(store.getState());
+  disk.picked = DOCUMENTS;
+  await press(/^Backup/);
+  await press('Save to a folder');
+  await screen.findByText('Backup saved');
+
+  await press(/^Delete all data/);
+  await press('Delete everything');
+  await screen.findByText('All data deleted');
+  expect(store.getState()).toMatchObject({
+    bookmarks: { items: [] },
+    alerts: { history: [] },
+    settings: { textScale: 1 },
+  });
+
+  disk.picked = [...disk.files.keys()][0]!;
+  await press(/^Restore/);
+  await press('Replace');
+  await screen.findByText('Backup restored');
+  await act(() => store.dispatch(syncRules()));
+
+  expect(selectUserData(store.getState())).toEqual(before);
+  expect(relay.rules()).toHaveLength(1);
+  expect([...disk.files.keys()]).toEqual([expect.stringMatching(/^content:.*kkachi-backup-[\d-]+\.json$/)]);
+});
+
+it('says nothing when the folder picker is cancelled, and says so when the folder refuses the file', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await showSettings();
+  await press('Save to a folder');
+  expect(screen.queryByText(/Backup saved|Could not save/)).toBeNull();
+
+  disk.picked = 'content://ejected-card/';
+  await press('Save to a folder');
+  expect(await screen.findByText(/Could not save the backup/)).toBeVisible();
+});
+
+it('shares a backup as a file, of which deleting all data leaves no copy', async () => {
+  await showSettings();
+  await press('Send to another app');
+  await press('Send to another app');
+  await waitFor(() => expect(disk.shared).toHaveLength(2));
+  expect(disk.files.size).toBe(1);
+
+  await press(/^Delete all data/);
+  await press('Delete everything');
+  await screen.findByText('All data deleted');
+  expect(disk.files.size).toBe(0);
+});
+
+it('clears history only once asked, and keeps what a backup would hold', async () => {
+  const store = await showSettings();
+  const before = selectUserData(store.getState());
+  await press(/^Clear history/);
+  await press('Cancel');
+  expect(store.getState().alerts.history).toHaveLength(1);
+
+  await press(/^Clear history/);
+  await press('Clear');
+  expect(store.getState()).toMatchObject({ alerts: { history: [] }, opened: { postIds: [] } });
+  expect(selectUserData(store.getState())).toEqual(before);
+});
