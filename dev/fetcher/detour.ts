@@ -11,6 +11,15 @@ function barTheInternet(): void {
   document.head.append(policy);
 }
 
+/** Save all images must still find the real address, and no other. */
+function redirectImage(image: HTMLImageElement, real: string, standIn: string): void {
+  const { getAttribute } = Element.prototype;
+  const srcset = image.getAttribute('srcset');
+  image.srcset = standIn;
+  image.getAttribute = (name) => (name === 'srcset' ? srcset : getAttribute.call(image, name));
+  Object.defineProperty(image, 'currentSrc', { value: real, configurable: true });
+}
+
 function redirect(element: Element, sitesOrigin: string): void {
   const attribute = element instanceof HTMLLinkElement ? 'href' : 'src';
   const url = URL.parse(element.getAttribute(attribute) ?? '', document.baseURI);
@@ -18,9 +27,7 @@ function redirect(element: Element, sitesOrigin: string): void {
   const standIn = `${sitesOrigin}/${url.host}${url.pathname}${url.search}`;
 
   if (element instanceof HTMLImageElement) {
-    // Save all images must still find the real address.
-    element.srcset = standIn;
-    Object.defineProperty(element, 'currentSrc', { value: url.href, configurable: true });
+    redirectImage(element, url.href, standIn);
   } else if (element instanceof HTMLScriptElement) {
     // A script element loads only once.
     element.replaceWith(Object.assign(document.createElement('script'), { src: standIn, async: false }));
