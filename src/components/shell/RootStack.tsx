@@ -3,6 +3,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { postScreenProps } from '@/components/post/post-screen-props';
+import { COVERING_PRESENTATION, hideWhileCovered } from '@/components/shared/covered-screens';
 import { startAlertSession } from '@/lib/alerts/alert-session';
 import { followNotificationTaps } from '@/lib/alerts/follow-taps';
 import { followAppEvents } from '@/lib/store/follow-app-events';
@@ -30,7 +31,15 @@ export function RootStack(): ReactNode {
   return (
     <ThemeProvider value={navigationTheme}>
       <SystemColors />
-      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+          animation,
+          presentation: COVERING_PRESENTATION,
+        }}
+        screenLayout={hideWhileCovered}
+      >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="post" {...postScreenProps(animation)} />
       </Stack>

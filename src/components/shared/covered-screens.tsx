@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+/** A phone's stack keeps a covered screen laid out, so only the web variant has anything to do. */
+export const COVERING_PRESENTATION: 'transparentModal' | undefined = undefined;
+
+export function hideWhileCovered({ children }: { children: ReactElement }): ReactElement {
+  return children;
+}
