@@ -14,6 +14,7 @@ import { ALL_DEALS } from '@/lib/feed/feed-source';
 import { themedStyles } from '@/theme/use-theme';
 
 import { AllDealsRow, BoardRow } from './BoardRow';
+import { keyByPlace } from './key-by-place';
 import { UnreadDot } from './UnreadDot';
 
 interface BoardListProps extends BoardActivity {
@@ -25,9 +26,6 @@ interface BoardCardProps {
   isUnread: boolean;
   isFailing: boolean;
 }
-
-// The list would otherwise follow its first row down when a restore moves it.
-const NO_ANCHOR = { disabled: true };
 
 function openList(listId: string): void {
   router.navigate(`/board/${listId}`);
@@ -44,7 +42,7 @@ export const BoardList = memo(function BoardList({
   return (
     <FlashList
       data={boards}
-      keyExtractor={({ id }) => id}
+      keyExtractor={keyByPlace}
       renderItem={({ item }) => (
         <BoardCard
           board={item}
@@ -53,7 +51,7 @@ export const BoardList = memo(function BoardList({
         />
       )}
       contentContainerStyle={useContentStyle()}
-      maintainVisibleContentPosition={NO_ANCHOR}
+
       ListHeaderComponent={
         <View style={styles.top}>
           {dealBoardCount > 0 && (

@@ -11,6 +11,7 @@ import { useContentStyle } from '@/components/ui/use-content-style';
 import { useBoardStatusesQuery } from '@/lib/relay/board-statuses';
 
 import { CatalogueRow } from './CatalogueRow';
+import { keyByPlace } from './key-by-place';
 
 interface CatalogueListProps {
   /** Each group's boards together. */
@@ -52,8 +53,7 @@ export function CatalogueList({ boards, added, onChange, onRequest }: CatalogueL
       ref={list}
       data={boards}
       renderItem={renderBoard}
-      // By place and not by board: the list would otherwise scroll to follow its top row as the filter changes.
-      keyExtractor={(_board, index) => String(index)}
+      keyExtractor={keyByPlace}
       contentContainerStyle={useContentStyle()}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -41,10 +41,9 @@ export function FeedBody({
   const openMenu = useCallback((post: FeedItem) => setMenu({ post, view: 'actions', isOpen: true }), []);
 
   if (items.length === 0) {
-    const detail = t(source.kind === 'search' ? 'feed.trouble.noResults' : 'feed.trouble.noPosts');
     return (
       <PageScroll refreshControl={refreshControl}>
-        {trouble && <TroubleState trouble={trouble} detail={detail} onRetry={refresh} />}
+        {trouble && <TroubleState trouble={trouble} source={source} onRetry={refresh} />}
         {!trouble &&
           (feed.page === 0 ? <SkeletonRows label={t('common.loading')} /> : <EmptyState {...empty} />)}
       </PageScroll>

@@ -5,24 +5,28 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Touchable } from '@/components/ui/Touchable';
 import type { FilteredPosts } from '@/lib/feed/use-filtered-posts';
 import { themedStyles, useTheme } from '@/theme/use-theme';
 
 interface FeedToolbarProps {
+  /** Stands where the chip would, when nothing is hidden. */
+  title: string;
   filtered: FilteredPosts;
   isRefreshing: boolean;
   onRefresh: () => void;
 }
 
 /** The "N hidden" chip, and a way to refresh for those who cannot pull. */
-export function FeedToolbar({ filtered, isRefreshing, onRefresh }: FeedToolbarProps): ReactNode {
+export function FeedToolbar({ title, filtered, isRefreshing, onRefresh }: FeedToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { caught, isRevealed, toggleRevealed } = filtered;
   return (
     <View style={styles.bar}>
+      {caught.size === 0 && <SectionTitle title={title} />}
       {caught.size > 0 && (
         <Chip
           icon={isRevealed ? 'eye-outline' : 'eye-off-outline'}
@@ -58,6 +62,6 @@ const useStyles = themedStyles(({ space }) => ({
     alignItems: 'center',
     gap: space.tiny,
     marginLeft: 'auto',
-    paddingRight: space.tiny,
+    paddingTop: space.tiny,
   },
 }));

@@ -43,6 +43,7 @@ export const PostCard = memo(function PostCard({
 }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isDimmed = isOpened || post.ended;
   const board = findBoard(post.boardId);
   return (
     <View style={styles.row}>
@@ -55,8 +56,8 @@ export const PostCard = memo(function PostCard({
       >
         <View style={styles.words}>
           <AppText
-            weight={isOpened ? 'regular' : 'semibold'}
-            color={isOpened || post.ended ? 'muted' : 'text'}
+            weight={isDimmed ? 'regular' : 'semibold'}
+            color={isDimmed ? 'muted' : 'text'}
             style={post.ended && styles.ended}
           >
             {post.title}

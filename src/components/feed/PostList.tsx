@@ -66,6 +66,7 @@ export function PostList({
       <>
         {notices}
         <FeedToolbar
+          title={t(`feed.heading.${source.kind}`)}
           filtered={filtered}
           isRefreshing={feed.refresh.isRunning}
           onRefresh={() => void refresh()}

@@ -33,7 +33,7 @@ export function useBoardActivity(isWatched: boolean): BoardActivity {
           hasUnread(
             lastSeenPostId,
             statuses?.[boardId]?.latestPostId ?? null,
-            state.cache.feeds[boardId]?.items,
+            state.feeds.byKey[boardId]?.items,
           ),
         )
         .map(({ boardId }) => boardId),

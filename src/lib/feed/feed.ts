@@ -2,6 +2,7 @@ import type { FeedItem, FeedPage } from '@kkachi/contract/feed';
 import { latestPostId } from '@kkachi/contract/latest-post';
 import { LIMITS } from '@kkachi/contract/limits';
 
+import type { CachedPage } from './cached-page';
 import type { Trouble } from './trouble';
 
 export interface Feed {
@@ -28,9 +29,7 @@ export interface Load {
 
 const SETTLED: Load = { isRunning: false, trouble: null };
 
-export function startFeed(
-  cached: Pick<FeedPage, 'items' | 'fetchedAt'> = { items: [], fetchedAt: null },
-): Feed {
+export function startFeed(cached: CachedPage = { items: [], fetchedAt: null }): Feed {
   return {
     ...cached,
     page: 0,

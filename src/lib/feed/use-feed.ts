@@ -4,6 +4,7 @@ import { onForegroundChange, onReconnect, unsubscribeAll } from '@/lib/app-event
 import { useAppSelector, useAppStore } from '@/lib/store/hooks';
 import type { RootState } from '@/lib/store/root-reducer';
 
+import { selectCachedPage } from './cache-slice';
 import { startFeed, type Feed } from './feed';
 import { feedKey, listIdOf, type FeedSource } from './feed-source';
 import { feedLeft, feedOpened, placeChanged, selectFeed } from './feeds-slice';
@@ -18,8 +19,8 @@ export interface FeedHandle {
   setPlace: (postId: string | null) => void;
 }
 
-function fromCache({ cache }: RootState, source: FeedSource): Feed {
-  const cached = source.kind === 'search' ? undefined : cache.feeds[listIdOf(source)];
+function fromCache(state: RootState, source: FeedSource): Feed {
+  const cached = source.kind === 'search' ? undefined : selectCachedPage(state, listIdOf(source));
   if (!cached || source.kind !== 'deals') return startFeed(cached);
   return startFeed({
     ...cached,

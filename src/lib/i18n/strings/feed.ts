@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const en = {
   updated: 'updated {{time}}',
+  heading: { board: 'Posts', deals: 'Deals', search: 'Results' },
   refresh: 'Refresh',
   hidden: '{{count, number}} hidden',
   hiddenHint: 'Shows the posts that your filters hid, until you close the app',
@@ -21,6 +22,7 @@ export const en = {
     busy: 'Kkachi is busy right now',
     broken: 'Kkachi’s server has a problem',
     overPosts: 'Showing saved posts',
+    openSite: 'Open the site',
     atEnd: 'Couldn’t load more posts',
     noPosts: 'No posts are saved here yet. Kkachi keeps trying, and shows them as soon as it can.',
     noResults: 'Kkachi keeps trying your search, and shows the results as soon as it can.',
@@ -33,7 +35,7 @@ export const en = {
     failing: 'Temporarily unavailable: {{sites}}',
     end: 'That’s every deal of the last 24 hours.',
     empty: { title: 'No deals today', message: 'Your hot-deal boards have had no new post in 24 hours.' },
-    noBoards: { title: 'No hot-deal boards yet', message: 'Add a few, and their deals come together here.' },
+    noBoards: { title: 'No hot-deal boards yet', message: 'Add a few to see all their deals in one list.' },
   },
   search: {
     title: 'Search',
@@ -59,6 +61,7 @@ export const en = {
 
 export const ko: Translation<typeof en> = {
   updated: '{{time}} 업데이트',
+  heading: { board: '글 목록', deals: '핫딜 목록', search: '검색 결과' },
   refresh: '새로고침',
   hidden: '숨긴 글 {{count, number}}개',
   hiddenHint: '필터로 숨긴 글을 앱을 닫을 때까지 보여 줘요',
@@ -78,6 +81,7 @@ export const ko: Translation<typeof en> = {
     busy: '지금은 이용자가 많아요',
     broken: '까치 서버에 문제가 있어요',
     overPosts: '저장해 둔 글을 보여 드려요',
+    openSite: '사이트에서 보기',
     atEnd: '글을 더 불러오지 못했어요',
     noPosts: '아직 저장해 둔 글이 없어요. 연결되는 대로 바로 보여 드릴게요.',
     noResults: '연결되는 대로 검색 결과를 보여 드릴게요.',
