@@ -16,8 +16,8 @@ export function collectImagesCommand(): PageCommand {
 }
 
 /** The web build's answer to `need-page`. */
-export function showPageCommand(html: string): PageCommand {
-  return { type: 'show-page', html };
+export function showPageCommand(html: string, encoding = 'utf-8'): PageCommand {
+  return { type: 'show-page', html, encoding };
 }
 
 /** For a phone's `injectJavaScript`. The web build passes the command itself to `postMessage`. */

@@ -23,7 +23,7 @@ export type PageCommand =
   | { type: 'set-scale'; scale: number }
   | { type: 'set-dark'; darkEngine: string | null }
   | { type: 'collect-images' }
-  | { type: 'show-page'; html: string };
+  | { type: 'show-page'; html: string; encoding: string };
 
 /** The page script's one global: the function that takes commands. */
 export const COMMAND_RECEIVER = '__kkachi';

@@ -102,7 +102,11 @@ inBothEngines(() => {
     expect(await view.styles('#fixed', 'height')).toEqual(['60px']);
   });
 
-  for (const viewport of ['', '<meta name="viewport" content="width=1280">']) {
+  for (const viewport of [
+    '',
+    '<meta name="viewport" content="width=1280">',
+    '<meta name="viewport" content="width=device-width">',
+  ]) {
     test(`a desktop page is laid out at the phone’s width (${viewport || 'no viewport'})`, async ({
       view,
     }) => {

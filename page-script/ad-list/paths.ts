@@ -16,7 +16,7 @@ export const AD_PATHS: Record<string, string[]> = {
   'etoland.co.kr': ['/data/banner/'],
   'humoruniv.com': ['/js/adpost', '/images/adpost/'],
   'inven.co.kr': ['/common/lib/js/zicf.js', '/common/lib/style/ad.css'],
-  'ppomppu.co.kr': ['/js/wtg_ads.js', '/banner/'],
+  'ppomppu.co.kr': ['/js/wtg_ads.js', '/js/google_ad.js', '/banner/'],
   'quasarzone.co.kr': ['/banner/'],
   'quasarzone.com': ['/banner/'],
   'ruliweb.com': ['/assets/js/d/ad.js', '/view/view.js'],

@@ -41,9 +41,11 @@ const EVERYWHERE = [
   '.ad-wrapper',
   '.ad_wrapper',
   '.advertisement',
+  // The banners of boards built on Gnuboard.
+  'a[href*="bannerhit.php"]',
 ];
 
-/** Each site's own banners. A site that shows none has an empty list. */
+/** Each site's own banners. Where none is known, the list is empty. */
 const BY_SITE: Record<SiteId, string[]> = {
   ppomppu: [
     '.js-ad_slot',
@@ -53,8 +55,15 @@ const BY_SITE: Record<SiteId, string[]> = {
     '.floating-banner-sm',
     '[id^="r_banner"]',
   ],
-  clien: ['[class^="ad_"]', '[id^="ad_"]'],
-  ruliweb: ['.ad', '.nav_ad', '.ruli_delayed_ad_slot', '[id^="ad_"]', '[class^="ad_back"]'],
+  clien: ['.list_bottom_ad'],
+  ruliweb: [
+    '.ad',
+    '.nav_ad',
+    '.ruli_delayed_ad_slot',
+    '[id^="ad_"]',
+    '[class^="ad_back"]',
+    '[id^="ad-container"]',
+  ],
   quasarzone: [
     '[id^="banner-"]',
     '#bbs-bottom-banner-container',
@@ -64,10 +73,10 @@ const BY_SITE: Record<SiteId, string[]> = {
     'a[href*="clickBanner"]',
     '[onclick*="clickBanner"]',
   ],
-  arca: ['.ad', '#svQazR5NHC3xCQr3'],
-  zod: ['.app-banner', '[class^="zod-ad"]'],
-  eomisae: ['[class^="ad_"]', '[id^="ad_"]'],
-  dealbada: ['a[href*="bannerhit.php"]', '[id^="ad_"]'],
+  arca: ['.ad', '.small-ad', '.left-ad-area', '.vrow:has(.col-ad)'],
+  zod: [],
+  eomisae: [],
+  dealbada: [],
   ozbargain: ['.ads'],
   dcinside: [
     '.banner_box',
@@ -75,16 +84,24 @@ const BY_SITE: Record<SiteId, string[]> = {
     '.rightbanner1',
     '.rightbanner2',
     '.ad_bottom_list',
-    '.ad_left_wing_list_top',
+    '#ad_floating',
     '.adv-group',
     '.adv-inner',
     '.pwlink',
   ],
-  theqoo: ['.ad', '[class^="ad_"]'],
-  bobaedream: ['[class^="ad_"]', '[id^="ad_"]', '.adArea', '.bannerArea'],
-  todayhumor: ['.under_ad_div'],
-  inven: ['[id^="comAd"]', '[id^="mobileAd"]', '[class^="ad-"]'],
-  instiz: ['[id^="sense"]', '[id^="ad_"]'],
+  theqoo: [],
+  bobaedream: ['.top-service-banner'],
+  todayhumor: ['.under_ad_div', '.list_ad'],
+  inven: [
+    '[id^="comAd"]',
+    '.topslideAd',
+    '.ad-both-side',
+    '.ad-header',
+    '.ad-right2',
+    '#comItBanner',
+    '[id$="VideoLargeBanner"]',
+  ],
+  instiz: ['[id^="sense"]', '[class*="mobile_ad_"]', '[id^="powerlink_"]'],
   humoruniv: ['#kakao_ad_area_show', '#power_place', '.ad_bri', '[id^="ad_"]'],
   dogdrip: [
     '.clayerbox-left-ad',
@@ -92,7 +109,7 @@ const BY_SITE: Record<SiteId, string[]> = {
     'li:has(.badge-ad-sm-v2)',
     'tr:has(.badge-ad-sm-v2)',
   ],
-  etoland: ['a[href*="bannerhit.php"]', '[id^="ad_"]', '[id^="ad-"]'],
+  etoland: ['.left-side-banner', '.right-side-banner'],
   geeknews: [],
   hackernews: [],
 };

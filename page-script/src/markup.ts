@@ -30,7 +30,9 @@ function readAttributes(html: string, from: number): { attributes: Attribute[]; 
 }
 
 function readText(html: string, name: string, from: number): string {
-  if (!HOLDS_NO_MARKUP.has(name)) return '';
+  // Only inside SVG do these two close themselves, and nowhere else are they written so.
+  const closesItself = html[from - 2] === '/' && (name === 'title' || name === 'style');
+  if (!HOLDS_NO_MARKUP.has(name) || closesItself) return '';
   const closing = new RegExp(`</${name}[\\s/>]`, 'gi');
   closing.lastIndex = from;
   return html.slice(from, closing.exec(html)?.index);

@@ -61,7 +61,7 @@ export function start(config: PageConfig): void {
     if (command.type === 'set-dark') darkEngine = command.darkEngine;
     if (command.type === 'collect-images') void collectImages(siteId).then(send);
     if (command.type === 'show-page' && !begun) {
-      show({ type: 'post', url: config.url, html: command.html, encoding: 'utf-8', policy: null });
+      show({ type: 'post', url: config.url, html: command.html, encoding: command.encoding, policy: null });
     }
     applySettings();
   }

@@ -11,7 +11,7 @@ export const SHOP_LINK =
   'https://click.linkprice.com/click.php?m=sample&tu=https%3A%2F%2Fshop.example%2Fitem%2F1';
 
 const STYLES = `
-  body { margin: 0; background: #fff; color: #222; font: 14px/1.6 system-ui, sans-serif }
+  body { margin: 0; background: #fff; color: #222; font: 14px/1.6 system-ui, sans-serif; word-break: keep-all }
   header { padding: 11px 16px; background: #37474f; color: #fff }
   header b { margin-right: 8px; font-size: 17px }
   h1 { margin: 16px 16px 6px; font-size: 18px; line-height: 26px; overflow-wrap: anywhere }
@@ -77,9 +77,7 @@ export function renderPostPage(post: FeedItem, site: Site): string {
           <header><b>${wording.language === 'ko' ? site.koreanName : site.name}</b>${board?.name}</header>
           <div class="slot"><img alt="Ad" src="${ad(AD_ADDRESSES.banner)}" /></div>
           <h1>${post.title}</h1>
-          <p class="byline">
-            ${post.author} · ${wording.upvotes} ${post.upvotes} · ${wording.comments} ${post.comments}
-          </p>
+          <p class="byline">${post.author} · ${wording.upvotes} ${post.upvotes}</p>
           <article>
             <p>${opening}</p>
             ${isDeal ? html`<a class="shop" target="_blank" href="${SHOP_LINK}">${wording.shop}</a>` : ''}

@@ -11,10 +11,11 @@ const AD_LABEL = /^\s*(ad|ads|advertisement|sponsored|광고|스폰서)\s*$/i;
 const TAKES_NO_ROOM = 'script, style, link, noscript, br';
 
 const COMMENTS = ['[class*="comment" i]', '[class*="reply" i]', '[class*="cmt" i]'];
+const FIELDS = ['input:not([type="hidden"])', 'textarea'];
 
 /** Sites also put an ad's class on the box that holds both ads and comments, so whatever holds content is spared. */
 export function selectorOfAds(siteId: SiteId | undefined): string {
-  const content = [...bodySelectors(siteId), ...COMMENTS].join();
+  const content = [...bodySelectors(siteId), ...COMMENTS, ...FIELDS].join();
   // Inside `:is`, a selector that this engine does not know cannot void the rest.
   return `:is(${adSelectors(siteId).join()}):not(html, body, :has(${content})), [${BLOCKED_MARK}], [${EMPTIED_MARK}]`;
 }

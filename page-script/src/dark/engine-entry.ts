@@ -7,7 +7,8 @@ export function turnOn(): void {
   // A stylesheet that CORS keeps from us is left to the repair pass: the app fetches nothing for a page.
   setFetchMethod((url) => fetch(url, { credentials: 'omit' }));
   enable(
-    { darkSchemeBackgroundColor: DARK_PAGE.background, darkSchemeTextColor: DARK_PAGE.text },
+    // Any tint in the text colour would turn all grey text blue, like a link.
+    { darkSchemeBackgroundColor: DARK_PAGE.background, darkSchemeTextColor: '#eeeeee' },
     {
       ignoreImageAnalysis: ['*'],
       invert: [],

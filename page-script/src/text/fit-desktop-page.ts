@@ -1,20 +1,23 @@
 import type { SiteId } from '@kkachi/contract/catalogue';
 
-import { beforePaint, declaredSize, elementsIn, lineage, whenParsed } from '../elements';
+import { declaredSize, elementsIn, lineage, whenParsed } from '../elements';
 import { findPostBody } from '../post-body';
 import { createOverrides, type Overrides } from '../restyling/overrides';
-import { createSheet, type Declarations } from '../restyling/sheet';
+import type { Declarations } from '../restyling/sheet';
+import { isForDesktop, takeDeviceWidth } from './viewport';
 
-const VIEWPORT = 'meta[name="viewport" i]';
 const ROUNDS = 8;
 /** A line narrower than this holds a word or two. */
 const NARROWEST_COLUMN_PX = 160;
 const SENTENCE_LENGTH = 30;
 
+const READING_MARGINS: Declarations = { 'padding-left': '10px', 'padding-right': '10px' };
+
 const FULL_WIDTH: Declarations = {
   float: 'none',
   clear: 'both',
   width: 'auto',
+  'box-sizing': 'border-box',
   'flex-basis': '100%',
   'grid-column': '1 / -1',
   'grid-template-columns': 'minmax(0, 1fr)',
@@ -22,27 +25,6 @@ const FULL_WIDTH: Declarations = {
   'margin-right': '0',
   'white-space': 'normal',
 };
-
-function hasMobileViewport(): boolean {
-  const content = elementsIn(document, VIEWPORT).at(-1)?.getAttribute('content') ?? '';
-  const width = /\bwidth\s*=\s*([\w-]+)/i.exec(content)?.[1];
-  return width ? !(Number(width) > 480) : /initial-scale\s*=\s*1/i.test(content);
-}
-
-function takeDeviceWidth(): void {
-  const metas = elementsIn(document, VIEWPORT);
-  if (metas.length === 0) {
-    metas.push(
-      document.head.appendChild(Object.assign(document.createElement('meta'), { name: 'viewport' })),
-    );
-  }
-  for (const meta of metas) meta.setAttribute('content', 'width=device-width, initial-scale=1');
-
-  const sheet = createSheet();
-  sheet.add('html, body', { width: 'auto', 'min-width': '0', '-webkit-text-size-adjust': '100%' });
-  sheet.add('body :not(svg *)', { 'min-width': '0', 'max-width': '100%', 'overflow-wrap': 'anywhere' });
-  sheet.add('img, video', { 'object-fit': 'contain' });
-}
 
 function asColumn(box: HTMLElement): Declarations {
   const { display, position, whiteSpace, paddingLeft, paddingRight, flexDirection } = getComputedStyle(box);
@@ -111,18 +93,23 @@ function withRow(box: HTMLElement, parent: HTMLElement): HTMLElement[] {
 export function fitDesktopPage(siteId: SiteId | undefined): void {
   const columns = createOverrides('data-kkachi-column');
 
-  function reflow(): void {
-    stack(columns, findPostBody(siteId).flatMap(lineage));
+  let fitted = false;
+
+  function fit(): void {
+    const body = findPostBody(siteId);
+    if (!fitted && !isForDesktop(body)) return;
+    if (!fitted) takeDeviceWidth();
+    fitted = true;
+
+    stack(columns, body.flatMap(lineage));
+    for (const part of body) columns.set(part, { ...asColumn(part), ...READING_MARGINS });
     for (let round = 0; round < ROUNDS; round += 1) {
       if (!stack(columns, findMisfits(columns, document.body, document.documentElement.clientWidth))) break;
     }
     keepProportions(columns);
   }
 
-  whenParsed(() => {
-    if (document.contentType !== 'text/html' || hasMobileViewport()) return;
-    takeDeviceWidth();
-    reflow();
-    addEventListener('load', beforePaint(reflow));
-  });
+  whenParsed(fit);
+  // Stylesheets and photos that arrive later change what fits.
+  addEventListener('load', fit);
 }

@@ -49,8 +49,8 @@ function wrapping(box: HTMLElement, style: CSSStyleDeclaration): Declarations {
 
 function growing(style: CSSStyleDeclaration): Declarations {
   if (/auto|scroll/.test(style.overflowY) || style.webkitLineClamp !== 'none') return {};
-  // With its height gone, only a flow root would still enclose floats.
-  const enclosing: Declarations = style.display === 'block' ? { contain: 'layout' } : {};
+  // With its height gone, a block no longer encloses its floats unless its content is aligned.
+  const enclosing: Declarations = style.display === 'block' ? { 'align-content': 'start' } : {};
   return { height: 'auto', 'max-height': 'none', 'min-height': style.height, ...enclosing };
 }
 

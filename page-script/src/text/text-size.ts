@@ -71,7 +71,7 @@ export function createTextSizer(): (scale: number) => void {
     current = scale;
     stopSweep?.();
     keepPosition(() => {
-      if (scale <= 1) room.clear();
+      room.clear();
       if (scale === 1) sizes.clear();
     });
     if (scale !== 1) stopSweep = startSweep(INLINE_SIZES, (elements) => keepPosition(() => resize(elements)));
