@@ -26,6 +26,8 @@ export function EdgeSwipe({ header, footer, children }: EdgeSwipeProps): ReactNo
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
+  // A pan's own translation starts only once it is recognised, and would trail the finger.
+  const touchedAt = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   // Only for the length of a swipe, since a browser's keyboard reaches whatever is displayed.
@@ -35,11 +37,12 @@ export function EdgeSwipe({ header, footer, children }: EdgeSwipeProps): ReactNo
 
   const pan = Gesture.Pan()
     .activeOffsetX(8)
+    .onBegin(({ absoluteX }) => touchedAt.set(absoluteX))
     .onStart(() => scheduleOnRN(showScreenBeneath, true))
-    .onUpdate(({ translationX }) => offset.set(Math.max(0, translationX)))
-    .onEnd(({ translationX, velocityX }, wasReleased) => {
+    .onUpdate(({ absoluteX }) => offset.set(Math.max(0, absoluteX - touchedAt.get())))
+    .onEnd(({ velocityX }, wasReleased) => {
       // Android cancels the touch when it takes the swipe for its own Back.
-      const closes = wasReleased && translationX + velocityX * COAST_SECONDS > width / 3;
+      const closes = wasReleased && offset.get() + velocityX * COAST_SECONDS > width / 3;
       offset.set(
         withTiming(closes ? width : 0, SLIDE, (finished) => {
           if (!finished) return;

@@ -21,7 +21,8 @@ export function PageView(props: PageViewProps): ReactNode {
   const [shell] = useState(() => makeShellHtml(options, 'parent'));
 
   const hear = useEffectEvent(async ({ source, data }: MessageEvent<unknown>, signal: AbortSignal) => {
-    const message = source === frame.current?.contentWindow ? receive(data) : null;
+    // What a page sends as it leaves arrives with no source.
+    const message = source === null || source === frame.current?.contentWindow ? receive(data) : null;
     if (message?.type === 'need-page') {
       const fetched = await fetchPage(options.url, signal);
       if (fetched.type === 'page') send(showPageCommand(fetched.html));

@@ -23,7 +23,8 @@ interface PostToolbarProps {
 interface ToolProps {
   icon: IconName;
   label: string;
-  isLit?: boolean;
+  /** Lights the tool, and tells a screen reader what pressing it now does. */
+  undoLabel?: string;
   onPress?: () => void;
 }
 
@@ -38,8 +39,8 @@ export function PostToolbar({ post, onSaveImages }: PostToolbarProps): ReactNode
       <View role="toolbar" style={styles.tools}>
         <Tool
           icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
-          label={t(isBookmarked ? 'post.actions.bookmarked' : 'post.actions.bookmark')}
-          isLit={isBookmarked}
+          label={t('post.actions.bookmark')}
+          undoLabel={isBookmarked ? t('post.actions.removeBookmark') : undefined}
           onPress={() => {
             hapticTick();
             toggle();
@@ -57,15 +58,15 @@ export function PostToolbar({ post, onSaveImages }: PostToolbarProps): ReactNode
   );
 }
 
-function Tool({ icon, label, isLit = false, onPress }: ToolProps): ReactNode {
+function Tool({ icon, label, undoLabel, onPress }: ToolProps): ReactNode {
   const styles = useStyles();
-  const color = isLit ? 'brand' : 'muted';
+  const color = undoLabel ? 'brand' : 'muted';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={undoLabel ?? label}
       disabled={!onPress}
       onPress={() => onPress?.()}
-      style={[styles.tool, !onPress && styles.disabled]}
+      style={[styles.tool, label.includes(' ') && styles.wrapping, !onPress && styles.disabled]}
     >
       <Icon name={icon} color={color} size={24} />
       <AppText size="micro" weight="semibold" color={color} chrome centered>
@@ -77,14 +78,16 @@ function Tool({ icon, label, isLit = false, onPress }: ToolProps): ReactNode {
 
 const useStyles = themedStyles(({ colors, space }) => ({
   bar: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
-  tools: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, flexDirection: 'row' },
+  tools: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, flexDirection: 'row', paddingHorizontal: space.small },
   tool: {
-    flex: 1,
+    flexGrow: 1,
+    paddingHorizontal: space.tiny,
     minHeight: 60,
     alignItems: 'center',
     gap: space.hair,
     paddingTop: space.small,
     paddingBottom: space.tiny,
   },
+  wrapping: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 }));

@@ -32,5 +32,5 @@ export function ProgressLine({ label, percent }: ProgressLineProps): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   track: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.brandTint },
-  done: { height: 3, backgroundColor: colors.hot },
+  done: { height: 4, backgroundColor: colors.brand },
 }));

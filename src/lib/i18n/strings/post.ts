@@ -6,7 +6,6 @@ export const en = {
   appearance: 'Text size and theme',
   actions: {
     bookmark: 'Bookmark',
-    bookmarked: 'Bookmarked',
     removeBookmark: 'Remove bookmark',
     share: 'Share link',
     openInBrowser: 'Open in browser',
@@ -38,7 +37,7 @@ export const en = {
     allowedHere: 'Ads are allowed here',
     off: 'Turned off',
     detail: {
-      blocking: 'Ads and trackers that this page asked for.',
+      blocking: 'They were meant for ads and trackers.',
       clean: 'This page has asked for no known ad or tracker.',
       allowedHere: 'They are still blocked on other sites.',
       off: 'Ads and trackers load on every site.',
@@ -70,7 +69,6 @@ export const ko: Translation<typeof en> = {
   appearance: '글자 크기와 테마',
   actions: {
     bookmark: '북마크',
-    bookmarked: '북마크됨',
     removeBookmark: '북마크 해제',
     share: '링크 공유',
     openInBrowser: '브라우저로 열기',

@@ -1,0 +1,54 @@
+import { manyBookmarks } from '../../test/app/builders';
+import { expect, test } from './fixtures';
+import { DEAL_TITLE, postPath } from './post-view';
+
+test('check 8: a bookmarked post appears in Bookmarks, and a swipe removes it', async ({
+  app,
+  page,
+  sites,
+  touch,
+}) => {
+  await app.open(postPath(sites.emit({ title: DEAL_TITLE })));
+  await touch.tap(page.getByRole('button', { name: 'Bookmark', exact: true }));
+  await expect(page.getByRole('button', { name: 'Remove bookmark' })).toBeVisible();
+  await touch.tap(page.getByRole('button', { name: 'Back' }));
+  await touch.tap(page.getByRole('tab', { name: 'Bookmarks' }));
+  await expect(page.getByText(DEAL_TITLE)).toBeVisible();
+  await page.reload();
+
+  await touch.swipe(page.getByText(DEAL_TITLE), { x: -170 });
+
+  await expect(page.getByText('No bookmarks')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('No bookmarks')).toBeVisible();
+});
+
+test('offline, Undo returns a bookmark to its place', async ({ app, context, page, touch }) => {
+  await app.open('/bookmarks', { state: { bookmarks: { items: manyBookmarks(3) } } });
+  await context.setOffline(true);
+  const top = async (title: string) => (await page.getByText(title).boundingBox())?.y;
+  const place = await top('Saved 2');
+
+  await touch.swipe(page.getByText('Saved 2'), { x: -170 });
+  await expect.poll(() => top('Saved 3')).toBe(place);
+  await expect(page.getByText('Saved 3')).toBeInViewport({ ratio: 1 });
+  await touch.tap(page.getByRole('button', { name: 'Undo' }));
+
+  await expect.poll(() => top('Saved 2')).toBe(place);
+  await expect(page.getByText('Saved 2')).toBeInViewport({ ratio: 1 });
+});
+
+test('5,000 bookmarks draw only a screenful, and the oldest can be found and removed', async ({
+  app,
+  page,
+}) => {
+  await app.open('/bookmarks', { state: { bookmarks: { items: manyBookmarks(5000) } } });
+  await expect(page.getByText('Saved 1', { exact: true })).toBeVisible();
+  expect(await page.getByText(/^Saved \d+$/).count()).toBeLessThan(50);
+
+  await page.getByRole('textbox', { name: 'Search bookmarks' }).fill('5000 saved');
+  await page.getByRole('button', { name: 'Remove bookmark: Saved 5000' }).tap();
+  await page.getByRole('button', { name: 'Show all bookmarks' }).tap();
+
+  await expect(page.getByText('4,999 saved posts')).toBeVisible();
+});
