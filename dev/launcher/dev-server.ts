@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 
+import appConfig from '../../app.config';
 import { EXPO_CLI, EXPO_OFFLINE } from '../tools/expo';
 import { fromRoot } from '../tools/project';
 import { supervise, type Supervised } from '../tools/supervise';
@@ -11,13 +12,18 @@ interface DevServerOptions {
   appSettings: Record<string, string>;
 }
 
-/** Expo's dev server. It keeps the terminal, for its QR code and its keys. */
+/** What a development build opens to load the app from this machine. */
+export function developmentBuildLink(lanAddress: string, port: number): string {
+  const server = encodeURIComponent(`http://${lanAddress}:${port}`);
+  return `exp+${appConfig.slug}://expo-development-client/?url=${server}`;
+}
+
 export function startDevServer({ port, lanAddress, appSettings }: DevServerOptions): Supervised {
   const args = ['start', '--dev-client', '--port', String(port), lanAddress ? '--lan' : '--localhost'];
   return supervise(
     spawn(process.execPath, [EXPO_CLI, ...args], {
       cwd: fromRoot(),
-      env: { ...process.env, ...EXPO_OFFLINE, ...appSettings, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
+      env: { ...EXPO_OFFLINE, ...process.env, ...appSettings, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
       stdio: 'inherit',
     }),
   );

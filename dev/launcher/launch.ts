@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 
 import getPort, { portNumbers } from 'get-port';
+import qrCode from 'qrcode-terminal';
 
 import { startFetcher } from '../fetcher/fetcher';
 import { DEMO_SITES_PORT } from '../sites/emit-request';
@@ -8,7 +9,7 @@ import { startStandInSites } from '../sites/server';
 import { fromRoot } from '../tools/project';
 import { spawnRelay } from '../tools/relay-process';
 import type { Supervised } from '../tools/supervise';
-import { startDevServer } from './dev-server';
+import { developmentBuildLink, startDevServer } from './dev-server';
 import { findLanAddress } from './lan-address';
 import { watchSites } from './site-watch';
 
@@ -88,7 +89,9 @@ export async function launch({ demo, localhost }: LaunchOptions, adopt: Adopt): 
   console.log(`\nKkachi, on ${sites.description}\n`);
   console.log(`  Browser   http://localhost:${port} (the first load takes about a minute)`);
   console.log(`  Relay     ${relayUrl}`);
-  if (lanAddress) console.log(`  Phone     scan the QR code below; it is given ${phoneRelayUrl}`);
+  if (lanAddress)
+    console.log(`  Phone     scan this with a development build; its relay is ${phoneRelayUrl}`);
   if (sites.emitCommand) console.log(`  New deal  ${sites.emitCommand}`);
   console.log();
+  if (lanAddress) qrCode.generate(developmentBuildLink(lanAddress, port), { small: true });
 }
