@@ -31,7 +31,9 @@ export class BoardStatuses {
 
   private async refreshStale(boards: readonly Board[]): Promise<void> {
     await this.restoreAll();
-    const stale = boards.filter((board) => this.isStale(board));
+    // Failing boards go last, since one that hangs would hold up the rest of its site.
+    const rank = (board: Board): number => (this.pages.first(board.id)?.failing ? 1 : 0);
+    const stale = boards.filter((board) => this.isStale(board)).sort((a, b) => rank(a) - rank(b));
     const siteIds = new Set(stale.map((board) => board.siteId));
     await Promise.all(
       [...siteIds].map((id) => this.refreshInTurn(stale.filter((board) => board.siteId === id))),

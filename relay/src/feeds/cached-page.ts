@@ -26,7 +26,7 @@ export interface CachedPage extends ReadyReply {
   failures: number;
 }
 
-export const NO_POSTS: FeedPage = { items: [], failing: false, hasMore: false, fetchedAt: null };
+const NO_POSTS: FeedPage = { items: [], failing: false, hasMore: false, fetchedAt: null };
 
 export function encodePage(page: FeedPage): ReadyReply {
   return { kind: 'ready', body: new TextEncoder().encode(JSON.stringify(page)) };
@@ -58,7 +58,12 @@ export function cachePage(
   };
 }
 
-/** What readers are told after an attempt. A failure keeps the last good posts. */
+/** The last good posts, marked as such. */
+export function asFailing(earlier: CachedPage | undefined): FeedPage {
+  return { ...(earlier ? parsePage(bodyText(earlier)) : NO_POSTS), failing: true };
+}
+
+/** What readers are told after an attempt. */
 export function pageAfter(
   outcome: Exclude<PageOutcome, Busy>,
   earlier: CachedPage | undefined,
@@ -66,8 +71,7 @@ export function pageAfter(
   timing: FeedTiming,
 ): CachedPage {
   if (outcome.kind === 'failed') {
-    const lastGood = earlier ? parsePage(bodyText(earlier)) : NO_POSTS;
-    const page = cachePage({ ...lastGood, failing: true }, now, timing, earlier?.failures);
+    const page = cachePage(asFailing(earlier), now, timing, earlier?.failures);
     return { ...page, expiresAt: Math.max(page.expiresAt, now + (outcome.retryAfterMs ?? 0)) };
   }
   const posts = outcome.kind === 'posts' && {

@@ -11,9 +11,11 @@ export interface FeedTiming {
   storeFreshMs: number;
   firstBackOffMs: number;
   maxBackOffMs: number;
-  /** How long a reader waits for a slow site when there are older posts to show instead. */
+  /** How old a first page may be to be shown in place of a slow site's answer. */
+  stopgapMs: number;
+  /** How long a reader waits for a slow site when there is such a page. */
   shortWaitMs: number;
-  /** And when there are none. Past 15 s the app would blame the network rather than the site. */
+  /** And when there is none. Past 15 s the app would blame the network rather than the site. */
   longWaitMs: number;
 }
 
@@ -27,6 +29,7 @@ export function feedTimingFor(pollSeconds: number): FeedTiming {
     storeFreshMs: 15_000 * scale,
     firstBackOffMs: 30_000 * scale,
     maxBackOffMs: 5 * MINUTE_MS * scale,
+    stopgapMs: 10 * MINUTE_MS,
     shortWaitMs: 3000,
     longWaitMs: 12_000,
   };

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { PageOutcome } from '../fetching/board-source';
 import { within } from '../fetching/within';
-import { encodePage, NO_POSTS, pageAfter, type Busy, type CachedPage, type FeedReply } from './cached-page';
+import { asFailing, encodePage, pageAfter, type Busy, type CachedPage, type FeedReply } from './cached-page';
 import type { FeedTiming } from './feed-timing';
 
 /** One page of a list, which is a board or a search. */
@@ -20,7 +20,6 @@ interface CacheOptions {
 }
 
 const BYTES_PER_ENTRY = 1024;
-const STILL_WAITING = encodePage({ ...NO_POSTS, failing: true });
 
 function nameOf({ list, page }: PageKey): string {
   return `${page} ${list}`;
@@ -76,14 +75,21 @@ export class PageCache {
   private async awaitRefresh(key: PageKey, refresh: Refresh): Promise<FeedReply> {
     const { shortWaitMs, longWaitMs } = this.options.timing;
     const refreshing = this.refreshOnce(key, refresh);
-    const withPosts = (page: CachedPage | undefined): CachedPage | undefined =>
-      page?.lineup ? page : undefined;
     const reply =
       (await within(shortWaitMs, refreshing)) ??
-      // An old copy of a later page does not follow on from the rows that the reader has.
-      (key.page === 1 ? withPosts(this.get(key)) : undefined) ??
+      this.stopgap(key) ??
       (await within(longWaitMs - shortWaitMs, refreshing)) ??
-      STILL_WAITING;
-    return reply.kind === 'busy' && key.page === 1 ? (this.get(key) ?? reply) : reply;
+      encodePage(asFailing(this.get(key)));
+    return reply.kind === 'busy' ? (this.stopgap(key) ?? reply) : reply;
+  }
+
+  /**
+   * An expired copy that will do while the site is slow. Yesterday's posts must not pass for today's,
+   * and an old later page does not follow on from the rows that the reader has.
+   */
+  private stopgap(key: PageKey): CachedPage | undefined {
+    const { timing, now } = this.options;
+    const page = key.page === 1 ? this.get(key) : undefined;
+    return page && (page.failing || now() - page.checkedAt < timing.stopgapMs) ? page : undefined;
   }
 }

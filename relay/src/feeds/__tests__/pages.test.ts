@@ -115,15 +115,27 @@ describe('a slow or crowded site', () => {
     expect((await read(feeds.page(HUMOR, 1))).numbers).toEqual([3]);
   });
 
+  it("is waited for when the only posts to show are yesterday's", async () => {
+    const { feeds, source } = makeWorld();
+    await feeds.page(HUMOR, 1);
+    await pass(86_400);
+    source.list.mockImplementation(after(8, listing(3)));
+    const reply = feeds.page(HUMOR, 1);
+    await pass(8);
+    expect((await read(reply)).numbers).toEqual([3]);
+  });
+
   it('is called unavailable before the app would time out and say "Offline"', async () => {
     const { feeds, source } = makeWorld();
+    await feeds.page(HUMOR, 1);
+    await pass(86_400);
     source.list.mockImplementation(after(20, listing(3)));
     const reply = feeds.page(HUMOR, 1);
     await pass(13);
-    expect(await read(reply)).toMatchObject({ items: [], failing: true });
+    expect(await read(reply)).toMatchObject({ numbers: [2, 1], failing: true });
   });
 
-  it('turns a reader away only when there is nothing to show', async () => {
+  it('turns a reader away only when there is nothing recent to show', async () => {
     const { feeds, source } = makeWorld();
     await feeds.page(HUMOR, 1);
     await pass(60);

@@ -58,3 +58,13 @@ it('does not call a board failing for a later page', async () => {
   await feeds.accept(DEALS, 2, FAILED);
   expect(await feeds.follow([DEALS])).toMatchObject([{ failing: false }]);
 });
+
+it("refreshes a site's healthy boards before retrying one that hangs", async () => {
+  const { feeds, source } = makeWorld();
+  await feeds.accept(DEALS, 1, FAILED);
+  await pass(60);
+  source.list.mockImplementation(async (board) => (board === DEALS ? after(10, FAILED)() : listing(7)));
+  const statuses = feeds.follow([DEALS, HUMOR]);
+  await pass(3);
+  expect(await statuses).toMatchObject([{ failing: true }, { latestPostId: 'site:7' }]);
+});
