@@ -16,14 +16,13 @@ test('acceptance 2: a board dragged to the top is still there after a restart', 
 }) => {
   await app.open('/', THREE);
   await button(page, 'Edit boards').tap();
-  const third = (await button(page, 'News, 3 of 3').boundingBox())!;
-  const first = (await button(page, '뽐뿌게시판, 1 of 3').boundingBox())!;
+  const third = (await button(page, 'News').boundingBox())!;
+  const first = (await button(page, '뽐뿌게시판').boundingBox())!;
   const x = third.x + third.width + 28;
   await touch.drag({ x, y: third.y + third.height / 2 }, { x, y: first.y + 10 }, 400);
-  await expect(button(page, 'News, 1 of 3')).toBeVisible();
+  await untilStored(page, 'boards', /geeknews.*ppomppu/);
   await button(page, 'Done').tap();
 
-  await untilStored(page, 'boards', /geeknews.*ppomppu/);
   await page.reload();
   await boardOrder(page).toEqual(['News', '뽐뿌게시판', '모두의공원']);
 });
@@ -31,8 +30,8 @@ test('acceptance 2: a board dragged to the top is still there after a restart', 
 test('a board swiped away comes back to its place with Undo', async ({ app, page, touch }) => {
   await app.open('/', THREE);
   await button(page, 'Edit boards').tap();
-  await touch.swipe(button(page, '모두의공원, 2 of 3'), { x: -150 });
-  await expect(button(page, 'News, 2 of 2')).toBeVisible();
+  await touch.swipe(button(page, '모두의공원'), { x: -150 });
+  await boardOrder(page).toEqual(['뽐뿌게시판', 'News']);
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'Undo').tap();
@@ -43,10 +42,10 @@ test('boards can be moved and removed with no gesture', async ({ app, page }) =>
   await app.open('/', THREE);
   await button(page, 'Edit boards').tap();
   for (const [board, action] of [
-    ['News, 3 of 3', 'Move to top'],
-    ['뽐뿌게시판, 2 of 3', 'Move down'],
-    ['모두의공원, 2 of 3', 'Remove'],
-    ['뽐뿌게시판, 2 of 2', 'Move up'],
+    ['News', 'Move to top'],
+    ['뽐뿌게시판', 'Move down'],
+    ['모두의공원', 'Remove'],
+    ['뽐뿌게시판', 'Move up'],
   ] as const) {
     await button(page, board).tap();
     await button(page, action).tap();

@@ -6,6 +6,7 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
 import { HeaderBand, HeaderButton } from '@/components/ui/HeaderBand';
 import { Page } from '@/components/ui/Page';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { useContentStyle } from '@/components/ui/use-content-style';
 import { hapticTick } from '@/lib/haptic-tick';
 import { useTheme } from '@/theme/use-theme';
@@ -13,6 +14,7 @@ import { useTheme } from '@/theme/use-theme';
 import { BoardOptions } from './BoardOptions';
 import { EditableBoard } from './EditableBoard';
 import { useBoardEdits } from './use-board-edits';
+import { useScreenfulFirst } from './use-screenful-first';
 
 interface BoardEditorProps {
   boards: Board[];
@@ -24,7 +26,9 @@ export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
   const { space } = useTheme();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const edits = useBoardEdits();
-  const [options, setOptions] = useState<{ board: Board; isOpen: boolean } | null>(null);
+  const [options, setOptions] = useState<{ board: Board; position: number; isOpen: boolean } | null>(null);
+
+  useAndroidBack(!options?.isOpen, onDone);
 
   const renderBoard = useCallback<SortableGridRenderItem<Board>>(
     ({ item: board, index }) => (
@@ -32,7 +36,7 @@ export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
         board={board}
         place={index + 1}
         count={boards.length}
-        onOptions={() => setOptions({ board, isOpen: true })}
+        onOptions={() => setOptions({ board, position: index, isOpen: true })}
         onRemove={() => edits.remove(board)}
       />
     ),
@@ -56,7 +60,7 @@ export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
       />
       <Animated.ScrollView ref={scroller} contentContainerStyle={useContentStyle()}>
         <Sortable.Grid
-          data={boards}
+          data={useScreenfulFirst(boards)}
           renderItem={renderBoard}
           rowGap={space.small}
           scrollableRef={scroller}
@@ -73,7 +77,7 @@ export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
       {options && (
         <BoardOptions
           {...options}
-          position={boards.indexOf(options.board)}
+          isOpen={options.isOpen && boards.includes(options.board)}
           count={boards.length}
           edits={edits}
           onClose={() => setOptions({ ...options, isOpen: false })}

@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { keyByPlace } from '@/components/shared/key-by-place';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -14,7 +15,6 @@ import { ALL_DEALS } from '@/lib/feed/feed-source';
 import { themedStyles } from '@/theme/use-theme';
 
 import { AllDealsRow, BoardRow } from './BoardRow';
-import { keyByPlace } from './key-by-place';
 import { UnreadDot } from './UnreadDot';
 
 interface BoardListProps extends BoardActivity {

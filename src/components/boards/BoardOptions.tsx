@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { boardCaption } from '@/lib/boards/board-labels';
+import { boardCaption } from '@/lib/boards/board-caption';
 
 import type { BoardEdits } from './use-board-edits';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SiteBadge } from '@/components/shared/SiteBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { TintedSquare } from '@/components/ui/TintedSquare';
-import { boardCaption } from '@/lib/boards/board-labels';
+import { boardCaption } from '@/lib/boards/board-caption';
 
 type RowProps = Omit<ComponentProps<typeof ListRow>, 'label'> & { badgeSize?: number };
 

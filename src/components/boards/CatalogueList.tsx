@@ -4,6 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { keyByPlace } from '@/components/shared/key-by-place';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -11,7 +12,6 @@ import { useContentStyle } from '@/components/ui/use-content-style';
 import { useBoardStatusesQuery } from '@/lib/relay/board-statuses';
 
 import { CatalogueRow } from './CatalogueRow';
-import { keyByPlace } from './key-by-place';
 
 interface CatalogueListProps {
   /** Each group's boards together. */

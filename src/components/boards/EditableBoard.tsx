@@ -7,7 +7,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
 import { Touchable } from '@/components/ui/Touchable';
-import { boardFullName } from '@/lib/boards/board-labels';
 import { themedStyles } from '@/theme/use-theme';
 
 import { BoardRow } from './BoardRow';
@@ -28,8 +27,7 @@ export function EditableBoard({ board, place, count, onOptions, onRemove }: Edit
     <SwipeToRemove onRemove={onRemove}>
       <Card style={styles.card}>
         <Touchable
-          aria-label={t('boards.edit.row', { board: boardFullName(board), place, count })}
-          accessibilityHint={t('boards.edit.rowHint')}
+          accessibilityHint={t('boards.edit.rowHint', { place, count })}
           onPress={onOptions}
           style={styles.board}
         >

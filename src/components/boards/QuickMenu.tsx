@@ -15,6 +15,7 @@ import { useAppSelector } from '@/lib/store/hooks';
 
 import { AllDealsRow, BoardRow } from './BoardRow';
 import { UnreadDot } from './UnreadDot';
+import { useScreenfulFirst } from './use-screenful-first';
 
 interface ChoicesProps {
   currentId: string;
@@ -54,7 +55,7 @@ export function QuickMenu({ isOpen, onClose, ...choices }: QuickMenuProps): Reac
 
 function Choices({ currentId, onChoose }: ChoicesProps): ReactNode {
   const { t } = useTranslation();
-  const boards = useAppSelector(selectBoards);
+  const boards = useScreenfulFirst(useAppSelector(selectBoards));
   const dealBoards = useAppSelector(selectDealBoards);
   const { unreadIds, failingIds } = useBoardActivity(true);
   return (

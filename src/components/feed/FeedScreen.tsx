@@ -1,6 +1,6 @@
 import { findBoard } from '@kkachi/contract/catalogue';
 import { Redirect, router } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { QuickMenu } from '@/components/boards/QuickMenu';
 import { Page } from '@/components/ui/Page';
@@ -18,8 +18,10 @@ export function FeedScreen({ listId }: { listId: string }): ReactNode {
     router.setParams({ boardId });
   }, []);
 
-  const board = findBoard(listId);
-  if (!board && listId !== ALL_DEALS) return <Redirect href="/" />;
+  // The menu ticks the choice and starts to close before one feed is swapped for the other.
+  const shownId = useDeferredValue(listId);
+  const board = findBoard(shownId);
+  if (!board && shownId !== ALL_DEALS) return <Redirect href="/" />;
   return (
     <Page>
       {board ? (

@@ -78,9 +78,7 @@ export const PostCard = memo(function PostCard({
             </View>
           </View>
         </View>
-        {post.thumbnailUrl !== null && board && (
-          <Thumbnail url={post.thumbnailUrl} referer={board.url} now={now} />
-        )}
+        {board && <Thumbnail post={post} referer={board.url} />}
       </Card>
       <Touchable
         aria-label={t('feed.menu.open')}

@@ -98,6 +98,7 @@ export function PostList({
         getItemType={(row) => (row === 'toolbar' ? row : 'post')}
         onEndReached={paging.onEndReached}
         onEndReachedThreshold={1}
+        drawDistance={250}
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

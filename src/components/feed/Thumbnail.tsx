@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@kkachi/contract/limits';
+import type { FeedItem } from '@kkachi/contract/feed';
 import { Image } from 'expo-image';
 import { useReducer, type ReactNode } from 'react';
 
@@ -7,30 +7,28 @@ import { RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
 
 interface ThumbnailProps {
-  url: string;
+  post: FeedItem;
   referer: string;
-  now: number;
 }
 
 // Kept outside the rows, which are recycled: each would otherwise open and close its gap on every pass.
-const brokenAt = new Map<string, number>();
-const RETRY_AFTER_MS = 2 * MINUTE_MS;
+const withBrokenPicture = new WeakSet<FeedItem>();
 
-/** A broken picture gives its room back to the title. */
-export function Thumbnail({ url, referer, now }: ThumbnailProps): ReactNode {
+/** A broken picture gives its room back to the title, until a refresh brings the post anew. */
+export function Thumbnail({ post, referer }: ThumbnailProps): ReactNode {
   const styles = useStyles();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
-  if (now - (brokenAt.get(url) ?? -Infinity) < RETRY_AFTER_MS) return null;
+  if (post.thumbnailUrl === null || withBrokenPicture.has(post)) return null;
 
   function giveUp(): void {
-    brokenAt.set(url, now);
+    withBrokenPicture.add(post);
     redraw();
   }
 
   return (
     <Image
-      source={thumbnailSource(url, referer)}
-      recyclingKey={url}
+      source={thumbnailSource(post.thumbnailUrl, referer)}
+      recyclingKey={post.id}
       accessibilityLabel=""
       onError={giveUp}
       style={styles.picture}

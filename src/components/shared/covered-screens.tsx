@@ -6,3 +6,5 @@ export const COVERING_PRESENTATION: 'transparentModal' | undefined = undefined;
 export function hideWhileCovered({ children }: { children: ReactElement }): ReactElement {
   return children;
 }
+
+export function revealCoveredScreens(_isShown: boolean): void {}

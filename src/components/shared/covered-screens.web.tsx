@@ -14,6 +14,18 @@ export function hideWhileCovered({ children }: { children: ReactElement }): Reac
 
 function ShownWhileFocused({ children }: { children: ReactElement }): ReactElement {
   return (
-    <div style={{ display: 'contents', visibility: useIsFocused() ? undefined : 'hidden' }}>{children}</div>
+    <div
+      style={{
+        display: 'contents',
+        visibility: useIsFocused() ? undefined : 'var(--covered-screens, hidden)',
+      }}
+    >
+      {children}
+    </div>
   );
+}
+
+/** For a swipe that uncovers the screen beneath. */
+export function revealCoveredScreens(isShown: boolean): void {
+  document.body.style.setProperty('--covered-screens', isShown ? 'visible' : null);
 }

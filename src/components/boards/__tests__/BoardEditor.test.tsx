@@ -34,7 +34,7 @@ it('ticks as a board is lifted and as it passes another, and says where it lande
 
 it('removes a board by button, and Undo brings back what had been read too', async () => {
   const store = await openEditor();
-  fireEvent.press(screen.getByRole('button', { name: 'Ppomppu 뽐뿌게시판, 1 of 2' }));
+  fireEvent.press(screen.getByRole('button', { name: /뽐뿌게시판/ }));
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
   expect(store.getState().boards.items).toHaveLength(1);
   fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));

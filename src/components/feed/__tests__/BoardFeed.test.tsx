@@ -43,6 +43,21 @@ it.each(['resumeApp', 'reconnect'] as const)('refreshes on %s', async (event) =>
   await until(() => expect(screen.getByText('Fresh')).toBeOnTheScreen());
 });
 
+it('shares one slow call between a resume and a reconnect, and reports no trouble', async () => {
+  await openFeed('No posts yet');
+  relay.emit({ title: 'Fresh' });
+  const answer = relay.disturb({ kind: 'stall' });
+  await act(async () => system.resumeApp());
+  await until(() => expect(relay.calls()).toHaveLength(2));
+  await act(async () => system.reconnect());
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+
+  answer();
+  await until(() => screen.getByText('Fresh'));
+  expect(relay.calls()).toHaveLength(2);
+});
+
 it('asks for a thumbnail with the board as Referer', async () => {
   const uri = 'https://img.ppomppu.co.kr/1.jpg';
   relay.emit({ title: 'Pictured', thumbnailUrl: uri });

@@ -22,8 +22,7 @@ export const en = {
   edit: {
     title: 'Edit boards',
     hint: 'Drag to reorder. Swipe left to remove.',
-    row: '{{board}}, {{place}} of {{count}}',
-    rowHint: 'Offers to move or remove it',
+    rowHint: '{{place}} of {{count}}. Offers to move or remove it',
     toTop: 'Move to top',
     up: 'Move up',
     down: 'Move down',
@@ -87,8 +86,7 @@ export const ko: Translation<typeof en> = {
   edit: {
     title: '게시판 편집',
     hint: '끌어서 순서 변경, 왼쪽으로 밀어서 삭제',
-    row: '{{board}}, {{count}}개 중 {{place}}번째',
-    rowHint: '옮기거나 삭제할 수 있어요',
+    rowHint: '{{count}}개 중 {{place}}번째. 옮기거나 삭제할 수 있어요',
     toTop: '맨 위로 옮기기',
     up: '위로 옮기기',
     down: '아래로 옮기기',

@@ -4,11 +4,6 @@ import { joinMeta } from '@/lib/i18n/format';
 import { i18n } from '@/lib/i18n/i18n';
 import { siteLabel } from '@/lib/i18n/site-label';
 
-/** Several sites have a 자유게시판, so a board is spoken of together with its site. */
-export function boardFullName(board: Board): string {
-  return `${siteLabel(board.siteId)} ${board.name}`;
-}
-
 /** The small print under a board's name. */
 export function boardCaption(board: Board, isFailing = false): string {
   const kind = board.group === 'deal' && i18n.t('boards.groups.deal');
