@@ -16,10 +16,7 @@ export const FIXED_TOKEN = 'local-push-token';
  * A channel that needs nothing of the system: a fixed token, permission on demand, and notifications
  * that go to the log. It delivers whatever the relay, real or stand-in, puts in the inbox.
  */
-export function createLocalChannel(
-  initialPermission: PushPermission,
-  log: (line: string) => void,
-): LocalPushChannel {
+export function createLocalChannel(initialPermission: PushPermission): LocalPushChannel {
   const shown: DealNotification[] = [];
   const tokenListeners = new Set<(token: string) => void>();
   const tapListeners = new Set<(tap: NotificationTap) => void>();
@@ -32,7 +29,7 @@ export function createLocalChannel(
     openSystemSettings: null,
     async show(notification) {
       shown.push(notification);
-      log(
+      console.info(
         `Notification${notification.isSilent ? ' (silent)' : ''}: ${notification.title}\n${notification.body}`,
       );
     },

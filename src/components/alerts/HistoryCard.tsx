@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { DealTitle } from '@/components/rules/DealTitle';
 import { PostMeta } from '@/components/shared/PostMeta';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, TextSpan } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -46,8 +46,11 @@ export const HistoryCard = memo(function HistoryCard({ entry, now, onExclude }: 
         style={styles.body}
       >
         {hiddenBy ? (
-          <AppText color="muted">
-            {joinMeta(t(`alerts.hidden.${hiddenBy}`), t('alerts.history.reveal'))}
+          <AppText size="label" color="muted">
+            {t(`alerts.hidden.${hiddenBy}`)}{' '}
+            <TextSpan weight="bold" color="brand">
+              {t('alerts.history.reveal')}
+            </TextSpan>
           </AppText>
         ) : (
           <DealTitle
@@ -65,7 +68,7 @@ export const HistoryCard = memo(function HistoryCard({ entry, now, onExclude }: 
           <>
             <PostMeta post={entry} note={joinMeta(describeSources([entry.boardId]), when)} />
             <View style={styles.footer}>
-              {entry.ended && <Tag tone="danger" label={t('common.ended')} />}
+              {entry.ended && <Tag label={t('common.ended')} />}
               <View style={styles.rule}>
                 <Icon name="notifications-outline" size="caption" />
                 <AppText size="caption" color="muted" style={styles.ruleName}>

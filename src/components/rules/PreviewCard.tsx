@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Tag } from '@/components/ui/Tag';
 import { TintedSquare } from '@/components/ui/TintedSquare';
+import type { RulePreview } from '@/lib/rules/preview-rule';
 import type { LivePreview } from '@/lib/rules/use-rule-preview';
 import { themedStyles } from '@/theme/use-theme';
 
@@ -53,12 +54,8 @@ export const PreviewCard = memo(function PreviewCard({ live }: { live: LivePrevi
       </View>
       {preview.finds.length > 0 && (
         <View style={styles.finds}>
-          {preview.finds.map((find) => (
-            <Tag
-              key={find.keyword}
-              tone={find.found > 0 ? 'brand' : 'muted'}
-              label={t('rules.preview.finds', find)}
-            />
+          {preview.finds.map((find, place) => (
+            <KeywordCount key={place} {...find} />
           ))}
         </View>
       )}
@@ -67,6 +64,11 @@ export const PreviewCard = memo(function PreviewCard({ live }: { live: LivePrevi
       ))}
     </Card>
   );
+});
+
+const KeywordCount = memo(function KeywordCount({ keyword, found }: RulePreview['finds'][number]): ReactNode {
+  const { t } = useTranslation();
+  return <Tag tone={found > 0 ? 'brand' : 'muted'} label={t('rules.preview.finds', { keyword, found })} />;
 });
 
 const useStyles = themedStyles(({ space }) => ({

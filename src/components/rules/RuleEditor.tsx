@@ -1,6 +1,6 @@
 import type { RuleConditions } from '@kkachi/contract/rule';
 import { useFormik } from 'formik';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
@@ -35,7 +35,7 @@ const ROWS: FieldRow[] = ['includeKeywords', 'excludeKeywords', 'minUpvotes', 's
 export function RuleEditor({
   title,
   initial,
-  suggestions = [],
+  suggestions,
   headerActions,
   refusal,
   isFinished,
@@ -46,13 +46,17 @@ export function RuleEditor({
   const form = useFormik({
     initialValues: toForm(initial),
     validate: (values) => readForm(values).problems,
+    // The fields show the problems of the reading below, which saves formik's second render per keystroke.
+    validateOnChange: false,
     onSubmit: async (values) => onSave(readForm(values).conditions),
   });
+  const reading = useMemo(() => readForm(form.values), [form.values]);
+  const { problems } = reading;
   // Typing never waits for the preview to be drawn.
-  const live = useRulePreview(useDeferredValue(form.values));
+  const live = useRulePreview(useDeferredValue(reading));
+  const header = useMemo(() => <BackHeader title={title} actions={headerActions} />, [title, headerActions]);
 
   function save(): void {
-    const { problems } = readForm(form.values);
     const refused = ROWS.find((row) => problems[row] ?? (row === 'minUpvotes' && problems.minComments));
     if (refused) scroll.reveal(refused);
     void form.submitForm();
@@ -62,9 +66,9 @@ export function RuleEditor({
     <Page>
       {/* Android no longer resizes the window for the keyboard, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <BackHeader title={title} actions={headerActions} />
+        {header}
         <PageScroll {...scroll.scrollProps}>
-          <RuleFields form={form} live={live} scroll={scroll} suggestions={suggestions} />
+          <RuleFields form={form} problems={problems} live={live} scroll={scroll} suggestions={suggestions} />
           {live.advice && <AdviceNotice advice={live.advice} />}
           <SectionTitle title={t('rules.preview.title')} />
           <PreviewCard live={live} />

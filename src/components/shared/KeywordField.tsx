@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, type BlurEvent } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -41,6 +41,24 @@ export function KeywordField({
   const [problem, setProblem] = useState<KeywordEntry['problem']>(null);
   const [inputKey, setInputKey] = useState(0);
 
+  const chips = useMemo(
+    () =>
+      keywords.map((keyword) => (
+        <Chip
+          key={keyword}
+          label={keyword}
+          aria-label={t('rules.removeKeyword', { keyword })}
+          tone={tone}
+          trailingIcon="close"
+          onPress={() => {
+            setProblem(null);
+            onChange(keywords.filter((other) => other !== keyword));
+          }}
+        />
+      )),
+    [keywords, onChange, t, tone],
+  );
+
   function edit(text: string, textProblem: KeywordEntry['problem'] = null): void {
     setDraft(text);
     setProblem(textProblem);
@@ -59,31 +77,26 @@ export function KeywordField({
     if (Platform.OS === 'ios') setInputKey(inputKey + 1);
   }
 
+  function leave({ nativeEvent }: BlurEvent): void {
+    // In a browser a button takes the focus as it is pressed, and a new chip could move it from under the mouse.
+    const next = (nativeEvent as { relatedTarget?: { tagName: string } | null }).relatedTarget;
+    const canWait = onDraftChange && next && next.tagName !== 'INPUT';
+    if (!canWait) commit(draft);
+  }
+
   return (
     <Field label={label} hint={hint} error={problem ? describeProblem(problem, limit) : error}>
-      {keywords.map((keyword) => (
-        <Chip
-          key={keyword}
-          label={keyword}
-          aria-label={t('rules.removeKeyword', { keyword })}
-          tone={tone}
-          trailingIcon="close"
-          onPress={() => {
-            setProblem(null);
-            onChange(keywords.filter((other) => other !== keyword));
-          }}
-        />
-      ))}
+      {chips}
       <Input
         key={inputKey}
         autoFocus={inputKey > 0}
         aria-label={label}
-        placeholder={t('rules.addKeyword')}
+        placeholder={t(keywords.length > 0 ? 'rules.addAnother' : 'rules.addKeyword')}
         value={draft}
         onChangeText={(text) => edit(text)}
         onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
         onFocus={onFocus}
-        onBlur={() => commit(draft)}
+        onBlur={leave}
         enterKeyHint="done"
         submitBehavior="submit"
         // react-native-web knows only this older name for the same thing.
@@ -95,5 +108,5 @@ export function KeywordField({
 }
 
 const useStyles = themedStyles(({ type }) => ({
-  input: { flexBasis: type('body').fontSize * 7, flexShrink: 1 },
+  input: { flexBasis: type('body').fontSize * 5, flexShrink: 1 },
 }));

@@ -1,10 +1,8 @@
-import { findBoard } from '@kkachi/contract/catalogue';
-
 import { filterReason } from '@/lib/feed/post-filter';
 import { joinMeta } from '@/lib/i18n/format';
 import { i18n } from '@/lib/i18n/i18n';
-import { siteLabel } from '@/lib/i18n/site-label';
 import type { DealNotification } from '@/lib/push/push-channel';
+import { describeDeal } from '@/lib/rules/rule-words';
 import type { Settings } from '@/lib/settings/settings';
 
 import { isTestAlert, type AlertEvent } from './alert-event';
@@ -34,15 +32,8 @@ function wordSingle(entry: AlertEvent, settings: Settings): Wording {
   if (hiddenBy)
     return { title: i18n.t('alerts.notification.hiddenTitle'), body: i18n.t(`alerts.hidden.${hiddenBy}`) };
 
-  const board = findBoard(entry.boardId);
   // A phone cuts a title at one line, and a deal's price comes last, so the deal goes in the body.
-  const title = joinMeta(
-    entry.ended && i18n.t('common.ended'),
-    entry.keyword,
-    board && siteLabel(board.siteId),
-    entry.upvotes > 0 && i18n.t('common.upvotes', { count: entry.upvotes }),
-    entry.comments > 0 && i18n.t('common.comments', { count: entry.comments }),
-  );
+  const title = joinMeta(entry.ended && i18n.t('common.ended'), entry.keyword, describeDeal(entry));
   return { title, body: entry.title };
 }
 

@@ -14,6 +14,11 @@ export interface RuleForm extends Omit<RuleConditions, 'minUpvotes' | 'minCommen
   minComments: string;
 }
 
+export interface FormReading {
+  conditions: RuleConditions;
+  problems: RuleProblems;
+}
+
 export const ALL_SOURCE_IDS = DEAL_BOARDS.map(({ id }) => id);
 
 export const BLANK_RULE: RuleConditions = {
@@ -33,6 +38,11 @@ export function readThreshold(typed: string): number | null {
   return WHOLE_NUMBER.test(text) ? Number(text.replace(/,/g, '')) : NaN;
 }
 
+/** "1,0" is no number, but may be on its way to "1,000". */
+export function isHalfTypedNumber(typed: string): boolean {
+  return /\d,\d{0,2}$/.test(typed);
+}
+
 export function toForm(rule: RuleConditions): RuleForm {
   return {
     includeKeywords: rule.includeKeywords,
@@ -46,7 +56,7 @@ export function toForm(rule: RuleConditions): RuleForm {
   };
 }
 
-export function readForm(form: RuleForm): { conditions: RuleConditions; problems: RuleProblems } {
+export function readForm(form: RuleForm): FormReading {
   const include = enterKeywords(form.includeKeywords, form.includeDraft, LIMITS.keywordsPerList);
   const exclude = enterKeywords(form.excludeKeywords, form.excludeDraft, LIMITS.keywordsPerList);
   const conditions = {

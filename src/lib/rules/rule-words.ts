@@ -1,6 +1,6 @@
 import { DEAL_BOARDS, type Board } from '@kkachi/contract/catalogue';
 import { LIMITS } from '@kkachi/contract/limits';
-import type { Verdict } from '@kkachi/contract/match';
+import type { MatchablePost, Verdict } from '@kkachi/contract/match';
 import type { RuleConditions, RuleProblem } from '@kkachi/contract/rule';
 
 import { joinMeta } from '@/lib/i18n/format';
@@ -38,6 +38,15 @@ export function describeSources(boardIds: readonly string[]): string {
   const named = labels.slice(0, SOURCES_NAMED).join(', ');
   const others = labels.length - SOURCES_NAMED;
   return others > 0 ? i18n.t('rules.someSources', { named, others }) : named;
+}
+
+/** Where a deal is from, and such counts as it has. */
+export function describeDeal({ boardId, upvotes, comments }: MatchablePost): string {
+  return joinMeta(
+    describeSources([boardId]),
+    upvotes > 0 && i18n.t('common.upvotes', { count: upvotes }),
+    comments > 0 && i18n.t('common.comments', { count: comments }),
+  );
 }
 
 export function describeProblem(problem: RuleProblem, limit: number = LIMITS.keywordsPerList): string {

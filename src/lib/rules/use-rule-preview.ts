@@ -7,7 +7,7 @@ import { useSetting } from '@/lib/settings/use-setting';
 
 import { previewRule, type RulePreview } from './preview-rule';
 import { adviseOn, type Advice } from './rule-advice';
-import { ALL_SOURCE_IDS, readForm, type RuleForm } from './rule-form';
+import { ALL_SOURCE_IDS, type FormReading } from './rule-form';
 
 type Lack = 'prompt' | 'noSource' | 'badMinimum';
 
@@ -24,13 +24,13 @@ export interface LivePreview {
 
 const FRESH_SECONDS = 30;
 
-function findLack({ conditions, problems }: ReturnType<typeof readForm>): Lack | null {
+function findLack({ conditions, problems }: FormReading): Lack | null {
   if (problems.minUpvotes ?? problems.minComments) return 'badMinimum';
   if (problems.includeKeywords && conditions.includeKeywords.length === 0) return 'prompt';
   return problems.sourceBoardIds ? 'noSource' : null;
 }
 
-export function useRulePreview(form: RuleForm): LivePreview {
+export function useRulePreview(reading: FormReading): LivePreview {
   const [adultFilter] = useSetting('adultFilter');
   // Every source at once, so that choosing sources waits for nothing.
   const { data, error, refetch } = useDealsQuery(ALL_SOURCE_IDS, {
@@ -39,7 +39,6 @@ export function useRulePreview(form: RuleForm): LivePreview {
   const deals = useMemo(() => data?.map(foldPost), [data]);
 
   return useMemo(() => {
-    const reading = readForm(form);
     const { conditions } = reading;
     const lack = findLack(reading);
     const preview = deals && !lack ? previewRule(deals, { ...conditions, adultFilter }) : null;
@@ -52,5 +51,5 @@ export function useRulePreview(form: RuleForm): LivePreview {
       failure: error && !deals ? cause : null,
       retry: () => void refetch(),
     };
-  }, [form, deals, adultFilter, error, refetch]);
+  }, [reading, deals, adultFilter, error, refetch]);
 }

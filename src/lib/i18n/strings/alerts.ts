@@ -7,7 +7,7 @@ export const en = {
   tiles: { active: 'Active', today: 'Today', unread: 'Unread' },
   empty: {
     title: 'No alerts yet',
-    message: 'Name what you are after, or how popular a deal must be. Kkachi watches the boards for you.',
+    message: 'Say what you are after, and Kkachi will watch the hot-deal boards for you.',
     create: 'Create an alert',
   },
   rules: { title: 'Rules', showAll: 'Show all {{total}} rules', showFewer: 'Show fewer rules' },
@@ -19,7 +19,7 @@ export const en = {
     unread: 'Unread',
     deletedRule: 'Deleted rule',
     options: 'Fewer alerts like {{title}}',
-    reveal: 'Tap to show',
+    reveal: 'Show',
   },
   hidden: { spoiler: 'Title hidden by the spoiler filter', adult: 'Title hidden by the adult filter' },
   exclude: {
@@ -90,7 +90,7 @@ export const ko: Translation<typeof en> = {
     unread: '안 읽음',
     deletedRule: '삭제한 알림',
     options: '이런 알림 줄이기: {{title}}',
-    reveal: '눌러서 보기',
+    reveal: '보기',
   },
   hidden: { spoiler: '스포일러 필터로 가린 제목', adult: '성인 필터로 가린 제목' },
   exclude: {
