@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+import './plugins/generate-sources.js';
+
 // Everything that runs in Node. The app's own tests need React Native, so Jest runs those.
 export default defineConfig({
   test: {

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components/shell/TabBar';
+import { ThemeOnFocus } from '@/components/shell/ThemeOnFocus';
 import { selectUnreadAlertCount } from '@/lib/alerts/alerts-slice';
 import { useAppSelector } from '@/lib/store/hooks';
 
@@ -10,6 +11,7 @@ export default function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <ThemeOnFocus routeKey={route.key}>{children}</ThemeOnFocus>}
       tabBar={(props) => <TabBar {...props} unreadAlerts={unreadAlerts} />}
     />
   );

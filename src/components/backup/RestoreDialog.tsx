@@ -12,11 +12,12 @@ import { LeftOutList } from './LeftOutList';
 
 interface RestoreDialogProps {
   step: RestoreStep;
+  busyWith: RestoreMode | null;
   onChoose: (mode: RestoreMode) => void;
   onDismiss: () => void;
 }
 
-export function RestoreDialog({ step, onChoose, onDismiss }: RestoreDialogProps): ReactNode {
+export function RestoreDialog({ step, busyWith, onChoose, onDismiss }: RestoreDialogProps): ReactNode {
   const { t } = useTranslation();
   const close = { label: t('common.close'), onPress: onDismiss };
 
@@ -27,8 +28,17 @@ export function RestoreDialog({ step, onChoose, onDismiss }: RestoreDialogProps)
           title={t('backup.restore.question')}
           message={t('backup.restore.made', { date: formatDate(step.backup.exportedAt) })}
           choices={[
-            { label: t('backup.restore.merge'), onPress: () => onChoose('merge') },
-            { label: t('backup.restore.replace'), kind: 'danger', onPress: () => onChoose('replace') },
+            {
+              label: t('backup.restore.merge'),
+              busy: busyWith === 'merge',
+              onPress: () => onChoose('merge'),
+            },
+            {
+              label: t('backup.restore.replace'),
+              kind: 'danger',
+              busy: busyWith === 'replace',
+              onPress: () => onChoose('replace'),
+            },
           ]}
           dismiss={{ label: t('common.cancel'), onPress: onDismiss }}
         >

@@ -18,11 +18,20 @@ export function useStartRestore(): () => void {
 export function RestoreHost({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const { step, pickFile, choose, dismiss } = useRestore(() => toast({ message: t('backup.restore.done') }));
+  const { step, busyWith, pickFile, choose, dismiss } = useRestore(() =>
+    toast({ message: t('backup.restore.done') }),
+  );
   return (
     <StartRestoreContext value={() => void pickFile()}>
       {children}
-      {step && <RestoreDialog step={step} onChoose={(mode) => void choose(mode)} onDismiss={dismiss} />}
+      {step && (
+        <RestoreDialog
+          step={step}
+          busyWith={busyWith}
+          onChoose={(mode) => void choose(mode)}
+          onDismiss={dismiss}
+        />
+      )}
     </StartRestoreContext>
   );
 }

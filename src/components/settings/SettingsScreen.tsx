@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { HeaderBand } from '@/components/ui/HeaderBand';
+import { KeyboardPage } from '@/components/ui/KeyboardPage';
 import { ListRow } from '@/components/ui/ListRow';
-import { Page, PageScroll } from '@/components/ui/Page';
+import { PageScroll } from '@/components/ui/Page';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 
@@ -19,39 +19,36 @@ import { ReadingSettings } from './ReadingSettings';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Page>
+    <KeyboardPage>
       <HeaderBand title={t('common.tabs.settings')} subtitle={t('settings.subtitle')} />
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <PageScroll>
-          <SectionTitle title={t('settings.sections.appearance')} />
-          <Card>
-            <AppearanceControls />
-          </Card>
 
-          <SectionTitle title={t('settings.sections.reading')} />
-          <ReadingSettings />
+      <PageScroll>
+        <SectionTitle title={t('settings.sections.appearance')} />
+        <Card>
+          <AppearanceControls />
+        </Card>
 
-          <SectionTitle title={t('settings.sections.alerts')} />
-          <RowGroup>
-            <PermissionRow />
-            <QuietHoursSetting />
-          </RowGroup>
+        <SectionTitle title={t('settings.sections.reading')} />
+        <ReadingSettings />
 
-          <SectionTitle title={t('settings.sections.data')} />
-          <DataSettings />
+        <SectionTitle title={t('settings.sections.alerts')} />
+        <RowGroup>
+          <PermissionRow />
+          <QuietHoursSetting />
+        </RowGroup>
 
-          <RowGroup>
-            <ListRow
-              icon="information-circle-outline"
-              label={t('settings.about.label')}
-              hint={t('settings.about.hint')}
-              onPress={() => router.navigate('/about')}
-            />
-          </RowGroup>
-        </PageScroll>
-      </KeyboardAvoidingView>
-    </Page>
+        <SectionTitle title={t('settings.sections.data')} />
+        <DataSettings />
+
+        <RowGroup>
+          <ListRow
+            icon="information-circle-outline"
+            label={t('settings.about.label')}
+            hint={t('settings.about.hint')}
+            onPress={() => router.navigate('/about')}
+          />
+        </RowGroup>
+      </PageScroll>
+    </KeyboardPage>
   );
 }
-
-const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -12,7 +12,7 @@ import { Button, type Action, type ButtonKind } from './Button';
 interface DialogProps {
   title: string;
   message?: string;
-  choices?: (Action & { kind?: ButtonKind })[];
+  choices?: (Action & { kind?: ButtonKind; busy?: boolean })[];
   /** The way out that changes nothing. Android's Back and Escape take it too. */
   dismiss: Action;
   children?: ReactNode;

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS } from '@/theme/measures';
@@ -14,6 +14,7 @@ import { themedStyles } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useAndroidBack } from './use-android-back';
 import { useContentStyle } from './use-content-style';
 
 interface SheetProps {
@@ -41,14 +42,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }
     isPresented.current = isOpen;
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useAndroidBack(isOpen, onClose);
 
   function handleDismiss(): void {
     if (!isPresented.current) return;

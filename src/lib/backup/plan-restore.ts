@@ -5,7 +5,6 @@ import { LIMITS } from '@kkachi/contract/limits';
 import { ruleConditionsSchema } from '@kkachi/contract/rule';
 
 import { renumber, type UserBoard } from '@/lib/boards/user-board';
-import type { Bookmark } from '@/lib/bookmarks/bookmark';
 import type { AlertRule } from '@/lib/rules/alert-rule';
 import { DEFAULT_SETTINGS, MAX_SPOILER_KEYWORDS, type Settings } from '@/lib/settings/settings';
 import type { UserData } from '@/lib/store/user-data';
@@ -40,7 +39,7 @@ export function planRestore(onPhone: UserData, backup: Backup, mode: RestoreMode
   return {
     data: {
       userBoards: renumber(boards.slice(0, LIMITS.boardsPerUser)),
-      bookmarks: mergeBookmarks(kept.bookmarks, backup.bookmarks),
+      bookmarks: firstOfEach([...kept.bookmarks, ...backup.bookmarks], ({ postId }) => postId),
       alertRules: rules.slice(0, LIMITS.rulesPerDevice),
       settings: { ...settings, spoilerKeywords: spoilerKeywords.slice(0, MAX_SPOILER_KEYWORDS) },
     },
@@ -72,12 +71,6 @@ function findUnknownBoardIds({ userBoards, alertRules }: Backup): string[] {
 function mergeBoards(kept: UserBoard[], fromFile: UserBoard[]): UserBoard[] {
   const known = fromFile.filter(({ boardId }) => findBoard(boardId)).sort((a, b) => a.position - b.position);
   return firstOfEach([...kept, ...known], ({ boardId }) => boardId);
-}
-
-function mergeBookmarks(kept: Bookmark[], fromFile: Bookmark[]): Bookmark[] {
-  return firstOfEach([...kept, ...fromFile], ({ postId }) => postId).sort(
-    (a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt),
-  );
 }
 
 function withKnownSources(rule: Backup['alertRules'][number]): AlertRule {

@@ -14,14 +14,22 @@ export type RestoreStep =
 export interface Restore {
   /** What the person is being asked or told; null when nothing is. */
   step: RestoreStep | null;
+  /** The choice that is being carried out. */
+  busyWith: RestoreMode | null;
   pickFile: () => Promise<void>;
   choose: (mode: RestoreMode) => Promise<void>;
   dismiss: () => void;
 }
 
+/** Lets the tap be answered on screen before thousands of bookmarks are merged. */
+function afterNextFrame(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 export function useRestore(onRestoredWhole: () => void): Restore {
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<RestoreStep | null>(null);
+  const [busyWith, setBusyWith] = useState<RestoreMode | null>(null);
 
   async function pickFile(): Promise<void> {
     try {
@@ -33,7 +41,9 @@ export function useRestore(onRestoredWhole: () => void): Restore {
   }
 
   async function choose(mode: RestoreMode): Promise<void> {
-    if (step?.kind !== 'valid') return;
+    if (step?.kind !== 'valid' || busyWith) return;
+    setBusyWith(mode);
+    await afterNextFrame();
     try {
       const leftOut = await dispatch(restoreBackup(step.backup, mode));
       const isWhole = Object.values(leftOut).flat().length === 0;
@@ -43,7 +53,8 @@ export function useRestore(onRestoredWhole: () => void): Restore {
       report('Could not restore', error);
       setStep({ kind: 'unsaved' });
     }
+    setBusyWith(null);
   }
 
-  return { step, pickFile, choose, dismiss: () => setStep(null) };
+  return { step, busyWith, pickFile, choose, dismiss: () => setStep(null) };
 }

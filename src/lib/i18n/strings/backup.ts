@@ -34,7 +34,7 @@ export const en = {
     notText: 'The file is not UTF-8 text. It may be a photo, or saved in another encoding.',
     tooDeep: 'The file is nested more than {{depth}} levels deep.',
     cutShort: 'The file is cut short. Copy or download it again.',
-    notJson: 'The file is not JSON.',
+    notJson: 'The file is not valid JSON. If it was edited, look for a stray comma or comment.',
     otherJson: 'The file is JSON, but not a Kkachi backup.',
     otherVersion:
       'The file is version {{detail}}, and this app reads version {{version}}. An update may read it.',
@@ -108,7 +108,7 @@ export const ko: Translation<typeof en> = {
     notText: 'UTF-8 텍스트가 아니에요. 사진이거나 다른 인코딩으로 저장된 파일일 수 있어요.',
     tooDeep: '파일 구조가 {{depth}}단계보다 깊어요.',
     cutShort: '파일이 중간에 잘렸어요. 다시 복사하거나 내려받아 주세요.',
-    notJson: 'JSON 파일이 아니에요.',
+    notJson: '올바른 JSON이 아니에요. 직접 고쳤다면 불필요한 쉼표나 주석이 없는지 확인해 주세요.',
     otherJson: 'JSON 파일이지만 까치 백업은 아니에요.',
     otherVersion: '버전 {{detail}} 파일인데, 이 앱은 버전 {{version}}만 읽어요. 앱을 업데이트해 보세요.',
     badAddress: '{{detail}} 값이 http나 https 주소가 아니에요.',
