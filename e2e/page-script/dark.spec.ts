@@ -78,6 +78,21 @@ inBothEngines(() => {
     }
   });
 
+  test('dark and text size, which both watch the page, come to rest together', async ({ view }) => {
+    const firm =
+      '<p style="color:#000!important;font-size:14px!important;background:#fff!important">Firm</p>';
+    await view.open(lightPost('/site.css') + firm, { dark: true, scale: 1.5, answer });
+    const changesInAWhile = () =>
+      new Promise<number>((resolve) => {
+        let changes = 0;
+        new MutationObserver(() => (changes += 1)).observe(document, { subtree: true, attributes: true });
+        setTimeout(() => resolve(changes), 500);
+      });
+    await expect.poll(() => view.run(changesInAWhile)).toBe(0);
+    expect(await view.styles('body > p', 'font-size')).toEqual(['21px']);
+    expect(notDarkAndReadable(await view.run(readContrasts, 'body'))).toEqual([]);
+  });
+
   test('a dark page is left alone', async ({ view }) => {
     await view.open(`${MOBILE_HEAD}<body style="background: #201810; color: #ca8"><p>Night</p>`, {
       dark: true,

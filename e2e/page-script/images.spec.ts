@@ -55,7 +55,8 @@ inBothEngines(() => {
       post(`<a href="/photo-full.jpg"><img src="/icon-thumbnail"></a><img src="/photo-full.jpg#again">
       <img src="/photo-s" srcset="/photo-m,x 600w, /photo-l,x 1200w"><img src="/photo-thumb" img_file_url="/photo-file">
       <a href="https://shop.example/item"><img src="/photo-product"></a>
-      <img src="https://edgio.clien.net/photo.webp?scale=width:740">`);
+      <img src="https://edgio.clien.net/photo.webp?scale=width:740">
+      <img src="//timg.humoruniv.com/thumb.php?url=https://down.humoruniv.com/photo.gif?SIZE=320x240">`);
     const { paths } = await collect(view, html);
     expect(paths).toEqual([
       '/photo-full.jpg',
@@ -63,13 +64,15 @@ inBothEngines(() => {
       '/photo-file',
       '/photo-product',
       'https://edgio.clien.net/photo.webp',
+      'https://down.humoruniv.com/photo.gif',
     ]);
   });
 
   test('ads, avatars, rules and small lazy icons are left out, with blocking off too', async ({ view }) => {
     const html =
       post(`<img src="https://ad.doubleclick.net/photo"><div class="ad"><img src="/photo-banner"></div>
-      <span class="userAvatar"><img src="/photo-face"></span><img src="/rule"><img data-src="/icon"><img src="/photo">`);
+      <span class="userAvatar"><img src="/photo-face"></span><img src="/rule">
+      <img src="/photo-play" width="40" height="40"><img data-src="/icon"><img src="/photo">`);
     expect((await collect(view, html, { block: false })).paths).toEqual(['/photo']);
   });
 

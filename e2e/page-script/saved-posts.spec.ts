@@ -90,7 +90,9 @@ inBothEngines(() => {
       missed.push(...(await openSaved(view, name, { block: true })).filter(isAd).map(({ url }) => url));
       expect.soft(await view.run(readContent, selector), name).toEqual(content);
     }
-    console.log(`Stopped ${ads.length - missed.length} of ${ads.length}`);
+    console.log(
+      `Stopped ${ads.length - missed.length} of the ${ads.length} requests that the public lists block`,
+    );
     expect(1 - missed.length / ads.length, missed.join('\n')).toBeGreaterThanOrEqual(0.98);
   });
 

@@ -1,49 +1,51 @@
 // A host covers its subdomains. List one only if nothing that a reader wants is served from it.
 
 const KOREAN_NETWORKS = `
-  acecounter.com acrosspf.com ad.about.co.kr ad.daum.net ad.kakao.com ad.naver.com ad-mapps.com ad4989.co.kr
-  adbinead.com adbrix.io adcr.naver.com adfit.kakao.com adfork.co.kr adinc.co.kr adinc.kr adlooxtracking.com
-  admixer.co.kr adnmore.co.kr adop.cc adop.co.kr adpick.co.kr adpies.com adplex.co.kr adpnut.com adpopcorn.com
-  adpost.naver.com ads-partners.coupang.com adtive.com aem-kakao-collector.onkakao.net aceplanet.co.kr
-  beusable.net bizspring.net cauly.co.kr cauly.net clickmon.co.kr covi.co.kr dable.io dawin.tv
+  acecounter.com aceplanet.co.kr acrosspf.com ad-mapps.com ad-plus.kr ad4989.co.kr adbc.io adbinead.com
+  adbrix.io adcr.naver.com addc.dcinside.com adfit.kakao.com adfork.co.kr adinc.co.kr adinc.kr adknowva.com
+  adlc-exchange.toast.com adlooxtracking.com admaru.com admixer.co.kr adnmore.co.kr adop.cc adop.co.kr
+  adpick.co.kr adpies.com adplex.co.kr adpnut.com adpopcorn.com adpost.naver.com ads-partners.coupang.com
+  adteip.net adtive.com aem-kakao-collector.onkakao.net beusable.net bizspring.net buzzvil.com cauly.co.kr
+  cauly.net clickmon.co.kr cm-exchange.toast.com covi.co.kr cyad1.nate.com dable.io dawin.tv
   digitalcamp.co.kr exelbid.com focusm.kr gfp.naver.com ilikeclick.com innorame.com interworksmedia.co.kr
-  kaat.daum.net lcs.naver.com linkprice.com logger.co.kr logs-partners.coupang.com mediacategory.com meba.kr
-  mezzomedia.co.kr mman.kr mobon.net mobwith.co.kr mobwithad.com momento.dev nasmedia.co.kr netinsight.co.kr
-  nsmartad.com onetag.co.kr piclick.kr realclick.co.kr realssp.co.kr searchad-phinf.pstatic.net
-  tenping.kr tivan.naver.com adlc-exchange.toast.com cm-exchange.toast.com tpmn.co.kr tpmn.io
-  tveta.naver.net veta.naver.com wcs.naver.com wcs.naver.net widerplanet.com zicf.inven.co.kr
-`;
-
-const SITE_AD_SERVERS = `
-  ad.arca.live ad.bobaedream.co.kr ad.clien.net ad.dcinside.com addc.dcinside.com ad.etoland.co.kr
-  ad.humoruniv.com ad.inven.co.kr ad.ppomppu.co.kr ad.ruliweb.com ads.quasarzone.com
+  kaat.daum.net lcs.naver.com linkprice.com logger.co.kr logs-partners.coupang.com meba.kr mediacategory.com
+  mezzomedia.co.kr mman.kr mmnneo.com mobon.net mobwith.co.kr mobwithad.com momento.dev nasmedia.co.kr
+  nefing.com netinsight.co.kr nhnace.com nsmartad.com onetag.co.kr piclick.kr realclick.co.kr realssp.co.kr
+  searchad-phinf.pstatic.net tenping.kr tivan.naver.com tnkad.net tpmn.co.kr tpmn.io tveta.naver.net
+  veta.naver.com wcs.naver.com wcs.naver.net widerplanet.com zicf.inven.co.kr
 `;
 
 const GOOGLE = `
-  2mdn.net adsensecustomsearchads.com adservice.google.co.kr adservice.google.com adservice.google.com.au
-  adtrafficquality.google admob.com analytics.google.com doubleclick.net fundingchoicesmessages.google.com
-  google-analytics.com googleadservices.com googlesyndication.com googletagmanager.com googletagservices.com
-  imasdk.googleapis.com syndicatedsearch.goog
+  2mdn.net admob.com adsensecustomsearchads.com adservice.google.co.kr adservice.google.com
+  adservice.google.com.au adtrafficquality.google analytics.google.com doubleclick.net
+  fundingchoicesmessages.google.com google-analytics.com googleadservices.com googlesyndication.com
+  googletagmanager.com googletagservices.com imasdk.googleapis.com syndicatedsearch.goog
 `;
 
 const EXCHANGES = `
-  1rx.io 33across.com 360yield.com 3lift.com 4dex.io a-mo.net ad-stir.com adform.net adingo.jp adition.com
-  adkernel.com admanmedia.com admixer.net adnxs.com adnxs-simple.com adroll.com adsrvr.org adtech.com
-  adtelligent.com advertising.com amazon-adsystem.com appier.net applovin.com bidr.io bidswitch.net
-  casalemedia.com connectad.io contextweb.com creativecdn.com criteo.com criteo.net e-planning.net emxdgt.com
-  gumgum.com i-mobile.co.jp impact-ad.jp indexww.com inmobi.com kargo.com lijit.com loopme.me mathtag.com
-  media.net microad.jp microad.net onetag-sys.com openx.net openxcdn.net pangle.io pubmatic.com
-  richaudience.com rtbhouse.com rubiconproject.com seedtag.com sharethrough.com smaato.net smartadserver.com
-  smilewanted.com socdm.com sonobi.com sovrn.com stackadapt.com triplelift.com turn.com undertone.com
-  yieldlab.net yieldmo.com zemanta.com ads.yahoo.com ads.linkedin.com ads-twitter.com
+  1rx.io 33across.com 360yield.com 3lift.com 4dex.io a-mo.net ad-stir.com adform.net adhese.com adingo.jp
+  adition.com adkernel.com admanmedia.com admixer.net adnxs-simple.com adnxs.com adotmob.com adroll.com
+  ads-twitter.com adsrvr.org adtech.com adtelligent.com advertising.com adyoulike.com amazon-adsystem.com
+  appier.net applovin.com aralego.com bidr.io bidswitch.net bidtheatre.com casalemedia.com connectad.io
+  contextweb.com creativecdn.com criteo.com criteo.net deepintent.com e-planning.net emxdgt.com fout.jp
+  genieesspv.jp gssprt.jp gumgum.com i-mobile.co.jp impact-ad.jp improvedigital.com indexww.com inmobi.com
+  innity.com innity.net kargo.com lijit.com loopme.me mathtag.com media.net microad.jp microad.net
+  minutemedia-prebid.com moloco.com nextmillmedia.com ogury.com omnitagjs.com onetag-sys.com openx.net
+  openxcdn.net pangle.io presage.io pubmatic.com richaudience.com rtbhouse.com rtbsystem.com
+  rubiconproject.com seedtag.com servenobid.com sharethrough.com simpli.fi sitescout.com smaato.net
+  smartadserver.com smilewanted.com socdm.com sonobi.com sovrn.com stackadapt.com triplelift.com turn.com
+  ucfunnel.com undertone.com unityads.unity3d.com vungle.com yellowblue.io yieldlab.net yieldmo.com
+  zemanta.com
 `;
 
 const PUBLISHER_NETWORKS = `
-  ad.plus adpushup.com adthrive.com anymind360.com buysellads.com buysellads.net carbonads.com carbonads.net
-  ethicalads.io ezodn.com ezoic.net ezojs.com freestar.io fuseplatform.net mediavine.com monetizemore.com
-  netpub.media nitropay.com optad360.io playwire.com pub.network publift.com pubfuture.com setupad.net
-  snigelweb.com stpd.cloud themoneytizer.com venatusmedia.com vlitag.com waytogrow.com wtg-ads.com
-  mgid.com outbrain.com outbrainimg.com popin.cc revcontent.com taboola.com taboolasyndication.com
+  ad-delivery.net ad.plus adnuntius.delivery adpone.com adpushup.com adthrive.com aerserv.com anymind360.com
+  buysellads.com buysellads.net carbonads.com carbonads.net clickiocdn.com ethicalads.io ezodn.com ezoic.net
+  ezojs.com freestar.io fuseplatform.net intergient.com mediavine.com mgid.com monetizemore.com netpub.media
+  nitropay.com optad360.com optad360.io optad360.net outbrain.com outbrainimg.com playwire.com popin.cc
+  pub.network pubfuture.com pubguru.net publift.com revcontent.com setupad.net snigelweb.com stpd.cloud
+  taboola.com taboolasyndication.com themoneytizer.com valueimpression.com venatusmedia.com vlitag.com
+  waytogrow.com wtg-ads.com
 `;
 
 const VIDEO_ADS = `
@@ -72,7 +74,6 @@ const AD_RECOVERY = `
 
 export const AD_HOSTS: readonly string[] = [
   KOREAN_NETWORKS,
-  SITE_AD_SERVERS,
   GOOGLE,
   EXCHANGES,
   PUBLISHER_NETWORKS,

@@ -2,6 +2,7 @@ import { findSiteByHost } from '@kkachi/contract/catalogue';
 
 import { MESSAGE_LIMITS } from '../message-limits';
 import { COMMAND_RECEIVER, type PageCommand, type PageConfig } from '../page-options';
+import type { Post } from '../read-response';
 import { blockRequests } from './blocking/block-requests';
 import { hideAds } from './blocking/hide-ads';
 import { createTally } from './blocking/tally';
@@ -9,7 +10,7 @@ import { openChannel, type Send } from './channel';
 import { createDarkSwitch } from './dark/dark-mode';
 import { whenParsed } from './elements';
 import { collectImages } from './images/collect-images';
-import { fetchPost, type Post } from './loading/fetch-post';
+import { fetchPost } from './loading/fetch-post';
 import { writePost } from './loading/write-post';
 import { guardNavigation } from './navigation/guard-navigation';
 import { fitDesktopPage } from './text/fit-desktop-page';

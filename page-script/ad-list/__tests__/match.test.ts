@@ -10,6 +10,8 @@ describe('findAdHost', () => {
     ['wss://a.b.doubleclick.net:8443/', 'a.b.doubleclick.net'],
     ['https://t1.daumcdn.net/kas/static/ba.min.js', 't1.daumcdn.net'],
     ['https://img2.quasarzone.com/banner/1.jpg', 'img2.quasarzone.com'],
+    ['https://ads.quasarzone.com/tag', 'ads.quasarzone.com'],
+    ['https://x.example/RealMedia/ads/1', 'x.example'],
     ['https://forum.example/js/prebid9.1.js?v=2', 'forum.example'],
   ])('counts %s under %s', (address, host) => {
     expect(findAdHost(new URL(address))).toBe(host);
@@ -26,6 +28,10 @@ describe('findAdHost', () => {
     'https://www.google.com/recaptcha/api.js',
     'https://forum.example/photos/prebid.png',
     'https://constructor/',
+    'https://ad.nl/',
+    'https://ad.co.kr/',
+    'https://admin.forum.example/',
+    'https://forum.example/chatgpt.js',
   ])('lets %s load', (address) => {
     expect(findAdHost(new URL(address))).toBeNull();
   });

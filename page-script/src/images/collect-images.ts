@@ -37,11 +37,15 @@ function probe(address: string): Promise<HTMLImageElement | null> {
 }
 
 async function isWorthSaving(address: string, image: HTMLImageElement): Promise<boolean> {
+  const { width, height } = declaredSize(image);
+  // An icon's file is often several times the size at which it is shown.
+  const shownAsIcon = width > 0 && height > 0 && Math.max(width, height) < SMALLEST_PX;
+  if (shownAsIcon && image.src === address) return false;
+
   // What is on show may be a lazy loader's placeholder, whose size says nothing.
   const loaded = image.currentSrc === address && image.naturalWidth > 0 ? image : await probe(address);
   if (loaded) return isLarge(loaded.naturalWidth, loaded.naturalHeight);
   // A photo that will not load is kept, so that the reader is told that it could not be saved.
-  const { width, height } = declaredSize(image);
   return isLarge(width || Infinity, height || Infinity);
 }
 

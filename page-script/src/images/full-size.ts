@@ -19,7 +19,8 @@ function linkedFile(image: HTMLImageElement): string | undefined {
 function withoutResizing(url: URL): URL {
   if (url.hostname.endsWith('.clien.net')) url.searchParams.delete('scale');
   url.hash = '';
-  return url;
+  const original = url.hostname === 'timg.humoruniv.com' && url.searchParams.get('url')?.split('?')[0];
+  return (original && parseAddress(original, url.href)) || url;
 }
 
 /** The address of the largest copy of an image that the page tells of, whether or not it has loaded. */
@@ -35,7 +36,8 @@ export function findFullSize(image: HTMLImageElement): URL | null {
   ];
   for (const address of candidates) {
     const url = address?.trim() ? parseAddress(address, document.baseURI) : null;
-    if (url && isWebAddress(url)) return withoutResizing(url);
+    const full = url && withoutResizing(url);
+    if (full && isWebAddress(full)) return full;
   }
   return null;
 }

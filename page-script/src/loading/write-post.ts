@@ -1,8 +1,8 @@
 import type { PageConfig } from '../../page-options';
+import type { Post } from '../../read-response';
 import { parseAddress } from '../address';
 import { editTags } from '../markup';
 import { holdRefresh } from '../navigation/refresh';
-import type { Post } from './fetch-post';
 import { declareEncoding, declareEncodingOnNewElements } from './legacy-encoding';
 
 /** Hooks do not reach inside a worker, so ad code may not make one from a string of its own. */

@@ -7,9 +7,14 @@ const SLICE = 600;
 function onScreen(elements: HTMLElement[]): HTMLElement[] {
   // Smaller text pulls more of the page into view.
   const reach = innerHeight * 1.8;
+  let passed: HTMLElement | undefined;
   return elements.filter((element) => {
-    const { top, bottom, width } = element.getBoundingClientRect();
-    return width > 0 && bottom > 0 && top < reach;
+    if (passed?.contains(element)) return false;
+    const { top, bottom, width, height } = element.getBoundingClientRect();
+    const seen = width > 0 && bottom > 0 && top < reach;
+    // A box of no height, or of the screen's, may have content far outside itself.
+    if (!seen && height > 0 && height < innerHeight / 2) passed = element;
+    return seen;
   });
 }
 
