@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
 
+import { DragGuard } from './DragGuard';
 import { Icon } from './Icon';
 
 interface SwipeToRemoveProps {
@@ -34,7 +35,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       renderRightActions={(progress) => <Bin progress={progress} />}
       containerStyle={styles.row}
     >
-      {children}
+      <DragGuard>{children}</DragGuard>
     </ReanimatedSwipeable>
   );
 }
