@@ -43,6 +43,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'removed with undo',
+    reach: async (stage) => {
+      await openEditor(stage);
+      await stage.touch.swipe(stage.page.getByRole('button', { name: /New deals/ }), { x: -150 });
+      await stage.page.getByRole('button', { name: stage.t('common.undo') }).waitFor();
+    },
+  },
+  {
     name: 'catalogue',
     reach: async (stage) => {
       stage.relay.setFailing('quasarzone-qb_saleinfo');

@@ -39,6 +39,23 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'new posts above',
+    reach: async (stage) => {
+      await openFeed(stage);
+      await stage.touch.drag({ x: 180, y: 700 }, { x: 180, y: 200 }, 0);
+      stage.relay.emit({ title: '[쿠팡] 제주 감귤 10kg (15,900원/무료)' });
+      await stage.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await stage.page.getByRole('button', { name: stage.t('feed.newPosts') }).waitFor();
+    },
+  },
+  {
+    name: 'no posts',
+    reach: async ({ app, page, t }) => {
+      await app.open(DEALS);
+      await page.getByText(t('feed.empty.title')).waitFor();
+    },
+  },
+  {
     name: 'loading',
     reach: async (stage) => {
       stage.relay.disturb({ kind: 'stall', path: '/posts' });

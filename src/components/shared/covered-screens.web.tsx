@@ -1,11 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 
 /**
  * Under any other presentation the web stack gives a covered screen `display: none`. Its list then
  * measures every row as empty, loses its place, and pages on to the end.
  */
 export const COVERING_PRESENTATION = 'transparentModal';
+
+const HIDDEN_UNLESS_REVEALED = 'var(--covered-screens, hidden)' as CSSProperties['visibility'];
 
 /** Keeps a covered screen out of sight and of the keyboard's reach, but laid out. */
 export function hideWhileCovered({ children }: { children: ReactElement }): ReactElement {
@@ -17,7 +19,7 @@ function ShownWhileFocused({ children }: { children: ReactElement }): ReactEleme
     <div
       style={{
         display: 'contents',
-        visibility: useIsFocused() ? undefined : 'var(--covered-screens, hidden)',
+        visibility: useIsFocused() ? undefined : HIDDEN_UNLESS_REVEALED,
       }}
     >
       {children}
