@@ -29,7 +29,7 @@ for (const way of ['a swipe', 'the editor']) {
 
     await button(page, 'Undo').tap();
     await expect(page.getByRole('switch').first()).toHaveAccessibleName(/충전기/);
-    await expect(page.getByText('Sync pending')).toBeHidden();
+    await expect(page.getByText('Synced', { exact: true })).toHaveCount(2);
     await expect.poll(relay.rules).toHaveLength(2);
   });
 }

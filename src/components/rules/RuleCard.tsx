@@ -11,7 +11,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 import type { AlertRule } from '@/lib/rules/alert-rule';
 import { openRule } from '@/lib/rules/open-editor';
-import { describeSources, ruleLabel, ruleName } from '@/lib/rules/rule-words';
+import { ruleLabel, ruleName } from '@/lib/rules/rule-words';
 import { ruleChanged } from '@/lib/rules/rules-slice';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { themedStyles, useTheme } from '@/theme/use-theme';
@@ -48,9 +48,7 @@ export const RuleCard = memo(function RuleCard({ rule, failingSources }: RuleCar
               {ruleName(rule)}
             </AppText>
             <Conditions rule={rule} />
-            <AppText size="caption" color="muted">
-              {describeSources(rule.sourceBoardIds)}
-            </AppText>
+
             <RuleStatus rule={rule} failingSources={failingSources} />
           </View>
         </Touchable>

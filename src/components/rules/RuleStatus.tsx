@@ -15,18 +15,27 @@ interface RuleStatusProps {
   failingSources: readonly string[];
 }
 
-/** Whatever keeps a rule from alerting as it should. Nothing, when all is well. */
+const SYNC_LOOKS: Record<AlertRule['syncState'], { icon: IconName; tone: Tone }> = {
+  synced: { icon: 'checkmark', tone: 'muted' },
+  pending: { icon: 'sync-outline', tone: 'brand' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+};
+
+/** Where a rule is watching, and whatever keeps it from alerting as it should. */
 export function RuleStatus({ rule, failingSources }: RuleStatusProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const failing = rule.sourceBoardIds.filter((id) => failingSources.includes(id));
   return (
     <>
-      {rule.syncState === 'pending' && (
-        <Line icon="sync-outline" tone="muted" text={t('rules.status.pending')} />
-      )}
-      {rule.syncState === 'failed' && (
-        <Line icon="alert-circle" tone="danger" text={t('rules.status.failed')} />
-      )}
+      <View style={styles.sources}>
+        <AppText size="caption" color="muted" style={styles.text}>
+          {describeSources(rule.sourceBoardIds)}
+        </AppText>
+        {(rule.enabled || rule.syncState !== 'synced') && (
+          <Line {...SYNC_LOOKS[rule.syncState]} text={t(`rules.status.${rule.syncState}`)} />
+        )}
+      </View>
       {rule.enabled && canNeverFire(rule) && (
         <Line icon="warning" tone="warning" text={t('rules.status.neverFires')} />
       )}
@@ -48,7 +57,12 @@ function Line({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }
       <View style={styles.icon}>
         <Icon name={icon} color={tone} size="caption" />
       </View>
-      <AppText size="caption" weight="semibold" color={tone} style={styles.text}>
+      <AppText
+        size="caption"
+        weight={tone === 'muted' ? 'regular' : 'semibold'}
+        color={tone}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>
@@ -56,6 +70,7 @@ function Line({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }
 }
 
 const useStyles = themedStyles(({ space, type }) => ({
+  sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.small, rowGap: space.tiny },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tiny },
   icon: { minHeight: type('caption').lineHeight, justifyContent: 'center' },
   text: { flexShrink: 1 },

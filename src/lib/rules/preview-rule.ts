@@ -31,6 +31,10 @@ function progress({ verdict }: JudgedDeal): number {
   return 'minimum' in verdict ? verdict.count / Math.max(verdict.minimum, 1) : 0;
 }
 
+function count(deals: JudgedDeal[], test: (deal: FoldedDeal) => boolean): number {
+  return deals.reduce((sum, { deal }) => (test(deal) ? sum + 1 : sum), 0);
+}
+
 /** What a rule would have made of these deals. It runs on every keystroke, so they come folded. */
 export function previewRule(deals: readonly FoldedDeal[], body: RuleBody): RulePreview {
   const rule = foldRule(body);
@@ -44,24 +48,25 @@ export function previewRule(deals: readonly FoldedDeal[], body: RuleBody): RuleP
   }
 
   const judged = [...byPost.values()];
-  const count = (test: (deal: FoldedDeal) => boolean): number =>
-    judged.reduce((sum, { deal }) => (test(deal) ? sum + 1 : sum), 0);
+  const withKeyword = judged.filter(({ verdict }) => verdict.kind !== 'noKeyword');
   const hasUpvotes = (deal: FoldedDeal): boolean => deal.upvotes >= (rule.minUpvotes ?? -Infinity);
   const hasComments = (deal: FoldedDeal): boolean => deal.comments >= (rule.minComments ?? -Infinity);
 
   return {
     total: judged.length,
-    matches: judged.filter(({ verdict }) => verdict.kind === 'match'),
-    climbing: judged.filter(({ verdict }) => 'minimum' in verdict).sort((a, b) => progress(b) - progress(a)),
-    excluded: judged.filter(({ verdict }) => verdict.kind === 'excluded'),
+    matches: withKeyword.filter(({ verdict }) => verdict.kind === 'match'),
+    climbing: withKeyword
+      .filter(({ verdict }) => 'minimum' in verdict)
+      .sort((a, b) => progress(b) - progress(a)),
+    excluded: withKeyword.filter(({ verdict }) => verdict.kind === 'excluded'),
     finds: rule.include.map(({ original, folded }) => ({
       keyword: original,
-      found: count((deal) => deal.foldedTitle.includes(folded)),
+      found: count(withKeyword, (deal) => deal.foldedTitle.includes(folded)),
     })),
     reach: {
-      minUpvotes: count(hasUpvotes),
-      minComments: count(hasComments),
-      both: count((deal) => hasUpvotes(deal) && hasComments(deal)),
+      minUpvotes: count(judged, hasUpvotes),
+      minComments: count(judged, hasComments),
+      both: count(judged, (deal) => hasUpvotes(deal) && hasComments(deal)),
     },
     keywordIn: ({ foldedTitle }) =>
       rule.include.find(({ folded }) => foldedTitle.includes(folded))?.original ?? null,

@@ -25,6 +25,7 @@ export const en = {
     list: 'See your alerts',
   },
   status: {
+    synced: 'Synced',
     pending: 'Sync pending',
     failed: 'Sync failed. Kkachi will try again',
     failing: 'Unavailable for now: {{sources}}',
@@ -147,6 +148,7 @@ export const ko: Translation<typeof en> = {
     list: '내 알림 보기',
   },
   status: {
+    synced: '동기화됨',
     pending: '동기화 대기 중',
     failed: '동기화하지 못했어요. 다시 시도할게요',
     failing: '지금 접속할 수 없어요: {{sources}}',

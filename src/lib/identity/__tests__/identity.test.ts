@@ -65,7 +65,7 @@ test('an erasure made offline, twice, survives a restart, and the old secret goe
   relay.emit({ title: 'charger' });
   const phone = await registeredPhone();
   const reconnect = relay.disturb({ kind: 'drop' });
-  for (const _ of [1, 2]) {
+  for (let time = 0; time < 2; time++) {
     await phone.dispatch(forgetThisDevice());
     phone.dispatch(allDataDeleted());
     expect(await phone.dispatch(syncRules())).toBe(false);
