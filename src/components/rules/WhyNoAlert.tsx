@@ -9,6 +9,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { selectSeenAlertIds } from '@/lib/alerts/alerts-slice';
+import { showAlertsTab } from '@/lib/alerts/show-alerts-tab';
 import { explainRule, type Explanation } from '@/lib/rules/explain-rule';
 import { openRule, openRuleLike } from '@/lib/rules/open-editor';
 import { ruleLabel } from '@/lib/rules/rule-words';
@@ -21,7 +22,7 @@ import { themedStyles } from '@/theme/use-theme';
 
 interface WhyNoAlertProps {
   post: FeedItem;
-  /** Closes the sheet that holds this, just before the editor opens. */
+  /** Closes the sheet that holds this, just before another screen opens. */
   onLeave: () => void;
 }
 
@@ -75,7 +76,7 @@ export function WhyNoAlert({ post, onLeave }: WhyNoAlertProps): ReactNode {
             {...LOOKS[kind]}
             label={ruleLabel(rule)}
             hint={text}
-            onPress={() => leaveFor(() => openRule(rule.id))}
+            onPress={() => leaveFor(kind === 'off' ? showAlertsTab : () => openRule(rule.id))}
           />
         );
       })}

@@ -38,11 +38,13 @@ export function startAlertSession({ dispatch, getState, subscribe }: AppStore): 
   }
 
   function listen(isSynced: boolean): Unsubscribe {
+    let deliveries = 0;
     return pushChannel.onAlert(
       async (alerts) => {
         await dispatch(receiveAlerts(alerts));
-        // Only an empty inbox shows that acknowledging works too.
-        if (isSynced && alerts.length === 0) retry.reset();
+        deliveries += 1;
+        // Only a second one shows that the relay also takes acknowledgements and holds calls.
+        if (isSynced && deliveries > 1) retry.reset();
       },
       (error) => {
         dispatch(noteFailedCheck(error));

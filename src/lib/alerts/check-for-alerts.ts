@@ -13,8 +13,8 @@ import { announceAlerts, receiveAlerts } from './receive-alerts';
 export function noteFailedCheck(error: unknown): AppThunk {
   return (dispatch) => {
     report('Could not check for alerts', error);
-    // The next sync mends these two within a second, so they are no cause for a banner.
-    const isMendable = failedWith(error, 'unknown_device', 'wrong_secret');
+    // The relay is there and the next try mends these, so they are no cause for an Offline banner.
+    const isMendable = failedWith(error, 'unknown_device', 'wrong_secret', 'rate_limited');
     if (error instanceof RelayFailure && !isMendable) dispatch(inboxCheckFailed());
   };
 }

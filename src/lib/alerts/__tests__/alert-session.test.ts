@@ -20,7 +20,9 @@ function untilHeld() {
 
 /** So that only the event under test can cause another try. */
 function withoutTimedRetries() {
-  jest.spyOn(retryTimer, 'createRetryTimer').mockReturnValueOnce({ schedule() {}, cancel() {}, reset() {} });
+  const timer = { schedule: jest.fn(), cancel: jest.fn(), reset: jest.fn() };
+  jest.spyOn(retryTimer, 'createRetryTimer').mockReturnValueOnce(timer);
+  return timer;
 }
 
 test('an alert arrives while the app is open', async () => {
@@ -72,6 +74,16 @@ test('a rule that the relay was too busy for is sent again unprompted', async ()
   await runApp(oneRule);
 
   await until(() => expect(relay.rules()).toHaveLength(1));
+});
+
+test('a relay too busy to hold calls is asked ever less often, although its short calls succeed', async () => {
+  const timer = withoutTimedRetries();
+  relay.disturb({ kind: 'refuse', path: 'wait=10', code: 'rate_limited' });
+  const app = await runApp(oneRule);
+
+  await until(() => expect(timer.schedule).toHaveBeenCalled());
+  expect(timer.reset).not.toHaveBeenCalled();
+  expect(app.getState().pushStatus.isInboxUnreachable).toBe(false);
 });
 
 test('a relay that is wiped under the open app gets its rules back', async () => {

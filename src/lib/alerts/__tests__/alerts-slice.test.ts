@@ -68,4 +68,6 @@ test('an entry follows its deal as it ends and comes back', async () => {
     expect(store.getState().alerts.history).toMatchObject([{ ended }, { ended: true }]);
   }
   store.dispatch(dealsApi.util.resetApiState());
+  // The store tells its subscribers of a query in the next frame.
+  await new Promise(requestAnimationFrame);
 });

@@ -17,6 +17,7 @@ test.each([
   [23, 7, [0, 1, 2, 3, 4, 5, 6, 23]],
   [13, 15, [13, 14]],
   [22, 0, [22, 23]],
+  [7, 7, [...Array(24).keys()]],
 ])('quiet hours from %i to %i deliver without sound', (fromHour, toHour, silentHours) => {
   const silentWhen = (enabled: boolean) =>
     [...Array(24).keys()].filter(
