@@ -19,7 +19,9 @@ export interface Postgres {
 }
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
-const NOBODY = 65_534;
+
+/** Spawn options for a server that refuses to run as root. */
+export const UNPRIVILEGED = process.getuid?.() === 0 ? { uid: 65_534, gid: 65_534 } : undefined;
 
 const binaries = [
   ...(process.env.PATH ?? '').split(delimiter),
@@ -42,12 +44,13 @@ export async function queryOnce<Row extends object>(url: string, text: string): 
 export async function startPostgres(settings = ['fsync=off']): Promise<Postgres> {
   if (!binaries) throw new Error('PostgreSQL is not installed: put initdb and postgres on PATH.');
   const folder = mkdtempSync(join(tmpdir(), 'kkachi-pg-'));
-  // PostgreSQL refuses to run as root.
-  const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
-  if (user) chownSync(folder, user.uid, user.gid);
+  if (UNPRIVILEGED) chownSync(folder, UNPRIVILEGED.uid, UNPRIVILEGED.gid);
 
   async function run(program: string, ...args: string[]): Promise<void> {
-    await promisify(execFile)(join(binaries!, program), ['-D', folder, ...args], { cwd: folder, ...user });
+    await promisify(execFile)(join(binaries!, program), ['-D', folder, ...args], {
+      cwd: folder,
+      ...UNPRIVILEGED,
+    });
   }
   const options = ["listen_addresses=''", `unix_socket_directories=${folder}`, ...settings];
   const start = (): Promise<void> =>

@@ -1,20 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 
 import { fromRoot } from '../dev/tools/project';
+import { followRelayLog, RELAY_FROM_SOURCE, type RelayAddresses } from '../dev/tools/relay-process';
 
-export interface RelayProcess {
-  url: string;
-  metricsUrl?: string;
+export interface RelayProcess extends RelayAddresses {
   pid: number;
   /** All that it has written so far. */
   output(): string;
   /** Resolves with its exit code. */
   kill(signal?: NodeJS.Signals): Promise<number | null>;
 }
-
-export const RELAY_FROM_SOURCE = ['--import', 'tsx', fromRoot('relay/src/cli.ts')];
 
 /** The real command in a process of its own. SITES_ORIGIN is required, so no test can reach a real site. */
 export async function spawnRelay(
@@ -27,13 +23,8 @@ export async function spawnRelay(
   let output = '';
   child.stderr.on('data', (text: Buffer) => (output += text.toString()));
 
-  const addresses = await new Promise<Pick<RelayProcess, 'url' | 'metricsUrl'>>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      output += `${line}\n`;
-      if (line.includes('"relay listening"')) resolve(JSON.parse(line) as { url: string });
-    });
-    void closed.then(() => reject(new Error(`The relay stopped: ${output}`)));
-  });
+  const addresses = await followRelayLog(child.stdout, (line) => (output += `${line}\n`));
+  if (!addresses) throw new Error(`The relay stopped with code ${await closed}: ${output}`);
 
   return {
     ...addresses,

@@ -57,9 +57,15 @@ export function createMetrics(): Metrics {
   };
 }
 
+// With 10,000 calls held, these would stall every call for tens of milliseconds at each scrape.
+const WALKS_EVERY_CONNECTION = /^(process_open_fds|nodejs_active_)/;
+
 /** Served on a port of its own, so that a proxy in front of the API cannot expose it by accident. */
 export function createMetricsApp({ registry }: Metrics): Hono {
   collectDefaultMetrics({ register: registry });
+  for (const { name } of registry.getMetricsAsArray()) {
+    if (WALKS_EVERY_CONNECTION.test(name)) registry.removeSingleMetric(name);
+  }
   return new Hono().get('/metrics', async (c) =>
     c.body(await registry.metrics(), 200, { 'Content-Type': registry.contentType }),
   );

@@ -4,10 +4,11 @@ import { rmSync } from 'node:fs';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { startStandInSites, type StandInSites } from '../../../dev/sites/server';
+import { RELAY_FROM_SOURCE } from '../../../dev/tools/relay-process';
 import { makeDataDir } from '../../../test/data-dir';
 import { describeOnBothDatabases } from '../../../test/databases';
 import { callRelay } from '../../../test/relay-client';
-import { RELAY_FROM_SOURCE, spawnRelay } from '../../../test/relay-process';
+import { spawnRelay } from '../../../test/relay-process';
 
 let sites: StandInSites;
 beforeAll(async () => void (sites = await startStandInSites()));

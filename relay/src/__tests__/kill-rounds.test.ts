@@ -47,7 +47,7 @@ describeOnBothDatabases('kill -9', (newDatabase, kind) => {
         device.relayUrl = relays[call % relays.length]!.url;
         // A TypeError is a lost connection. The relay has no reason to refuse anything.
         await drainOnce(device).catch((error: unknown) =>
-          error instanceof TypeError ? sleep(20) : faults.push(error),
+          error instanceof TypeError ? sleep(20) : void faults.push(error),
         );
       }
     });

@@ -13,10 +13,8 @@ import type { RecentDeals } from '../polling/recent-deals';
 import type { RequestBox } from '../wanted-sites';
 import type { Limits } from './limits';
 
-export interface ApiEnv {
+interface ApiEnv {
   Bindings: HttpBindings;
-  /** Set by `requireDevice`. */
-  Variables: { deviceKey: number };
 }
 
 export type Api = OpenAPIHono<ApiEnv>;

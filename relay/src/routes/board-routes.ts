@@ -10,9 +10,10 @@ import { accepts } from 'hono/accepts';
 import { z } from 'zod';
 
 import type { FeedReply } from '../feeds/feeds';
+import { addRoute } from './add-route';
 import type { Api, ApiParts, Call } from './api';
 import { Refusal } from './refusal';
-import { addBusyRead, replies, sendJsonBytes } from './shapes';
+import { sendJson, sendJsonBytes } from './send';
 
 const params = z.object({ boardId: z.string() });
 const pageQuery = z.object({ page: z.coerce.number().int().min(1).max(LIMITS.feedPage).default(1) });
@@ -37,26 +38,30 @@ function sendFeed(reply: FeedReply | Promise<FeedReply>): Response | Promise<Res
 }
 
 export function addBoardRoutes(api: Api, { feeds, recentDeals, limits }: ApiParts): void {
-  addBusyRead(
+  addRoute(
     api,
     {
+      method: 'get',
       path: '/boards/{boardId}/posts',
       summary: 'Read a page of a board.',
-      request: { params, query: pageQuery },
-      responses: replies(feedPageSchema),
+      params,
+      query: pageQuery,
+      reply: feedPageSchema,
     },
-    (c, { page }) => sendFeed(feeds.page(boardOf(c), page)),
+    (c, { query: { page } }) => sendFeed(feeds.page(boardOf(c), page)),
   );
 
-  addBusyRead(
+  addRoute(
     api,
     {
+      method: 'get',
       path: '/boards/{boardId}/search',
       summary: 'Search a board that is searchable.',
-      request: { params, query: pageQuery.extend({ q: searchQuerySchema }) },
-      responses: replies(feedPageSchema),
+      params,
+      query: pageQuery.extend({ q: searchQuerySchema }),
+      reply: feedPageSchema,
     },
-    async (c, { q, page }) => {
+    async (c, { query: { q, page } }) => {
       const board = boardOf(c);
       if (!board.searchable) throw new Refusal('not_searchable', 'This board cannot be searched');
       await limits.countAddress('searches', c);
@@ -64,27 +69,29 @@ export function addBoardRoutes(api: Api, { feeds, recentDeals, limits }: ApiPart
     },
   );
 
-  addBusyRead(
+  addRoute(
     api,
     {
+      method: 'get',
       path: '/boards',
       summary: 'Tell the newest post of each board, and whether it is failing. All boards without `ids`.',
-      request: { query: z.object({ ids: boardList }) },
-      responses: replies(boardsReplySchema),
+      query: z.object({ ids: boardList }),
+      reply: boardsReplySchema,
     },
-    async (c, { ids }) =>
-      c.json({ boards: await (ids === undefined ? feeds.overview() : feeds.follow(boardsIn(ids))) }),
+    async (_c, { query: { ids } }) =>
+      sendJson({ boards: await (ids === undefined ? feeds.overview() : feeds.follow(boardsIn(ids))) }),
   );
 
-  addBusyRead(
+  addRoute(
     api,
     {
+      method: 'get',
       path: '/deals',
       summary: 'List the last 24 hours of deals, newest first. All deal boards without `sources`.',
-      request: { query: z.object({ sources: boardList }) },
-      responses: replies(dealsReplySchema),
+      query: z.object({ sources: boardList }),
+      reply: dealsReplySchema,
     },
-    async (c, { sources }) => {
+    async (c, { query: { sources } }) => {
       const boards =
         sources === undefined ? DEAL_BOARDS : boardsIn(sources).filter(({ alertable }) => alertable);
       const { plain, gzipped } = await recentDeals(boards.map(({ id }) => id).sort());

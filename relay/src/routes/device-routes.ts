@@ -1,45 +1,46 @@
-import { createRoute } from '@hono/zod-openapi';
 import { deviceBodySchema } from '@kkachi/contract/alert';
 
+import { addRoute } from './add-route';
 import type { Api, ApiParts } from './api';
-import { BY_SECRET, credentialsOf, deviceParams, refuseDevice } from './identity';
-import { DONE, DONE_REPLIES, jsonBody, limitBody } from './shapes';
+import { credentialsOf, OF_DEVICE, refuseDevice } from './identity';
+import { sendDone } from './send';
 
 export function addDeviceRoutes(api: Api, { devices, limits }: ApiParts): void {
-  const common = { path: '/devices/{deviceId}', security: BY_SECRET, responses: DONE_REPLIES };
-
-  api.openapi(
-    createRoute({
-      ...common,
+  addRoute(
+    api,
+    {
+      ...OF_DEVICE,
       method: 'put',
+      path: '/devices/{deviceId}',
       summary: 'Register a device. The first call claims the id for its secret.',
-      middleware: limitBody(8),
-      request: { params: deviceParams, body: jsonBody(deviceBodySchema) },
-    }),
-    async (c) => {
+      body: { schema: deviceBodySchema, maxKilobytes: 8 },
+    },
+    async (c, { readBody }) => {
       const credentials = credentialsOf(c);
-      // Only new devices count, so a flood from a shared address locks out nobody who is registered.
       const { kind } = await devices.identify(credentials);
+      if (kind === 'wrong_secret') throw refuseDevice(kind);
+      // Only new devices count, so a flood from a shared address locks out nobody who is registered.
       if (kind === 'unknown_device') await limits.countAddress('registrations', c);
-      const isOwner =
-        kind !== 'wrong_secret' && (await devices.register(credentials, c.req.valid('json').pushToken));
-      if (!isOwner) throw refuseDevice('wrong_secret');
-      return c.json(DONE, 200);
+
+      const { pushToken } = await readBody();
+      if (!(await devices.register(credentials, pushToken))) throw refuseDevice('wrong_secret');
+      return sendDone();
     },
   );
 
-  api.openapi(
-    createRoute({
-      ...common,
+  addRoute(
+    api,
+    {
+      ...OF_DEVICE,
       method: 'delete',
+      path: '/devices/{deviceId}',
       summary: 'Erase a device with its rules and alerts. Succeeds when it is already gone.',
-      request: { params: deviceParams },
-    }),
+    },
     async (c) => {
       const device = await devices.identify(credentialsOf(c));
       if (device.kind === 'wrong_secret') throw refuseDevice(device.kind);
       if (device.kind === 'known') await devices.erase(device.key);
-      return c.json(DONE, 200);
+      return sendDone();
     },
   );
 }

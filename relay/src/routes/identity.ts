@@ -1,13 +1,12 @@
 import { idSchema } from '@kkachi/contract/text';
-import type { MiddlewareHandler } from 'hono';
 import { z } from 'zod';
 
 import type { Credentials, DeviceStore } from '../db/devices';
-import type { ApiEnv, Call } from './api';
+import type { Call } from './api';
 import { Refusal } from './refusal';
 
-export const deviceParams = z.object({ deviceId: idSchema });
-export const BY_SECRET = [{ deviceSecret: [] }];
+/** What the routes of a device have in common. */
+export const OF_DEVICE = { params: z.object({ deviceId: idSchema }), security: [{ deviceSecret: [] }] };
 
 const BEARER = /^Bearer +(\S{1,1024})$/i;
 
@@ -32,12 +31,4 @@ export async function deviceKeyOf(c: Call, devices: DeviceStore): Promise<number
   const device = await devices.identify(credentialsOf(c));
   if (device.kind !== 'known') throw refuseDevice(device.kind);
   return device.key;
-}
-
-/** Runs before a body is read, so strangers cost no parsing. */
-export function requireDevice(devices: DeviceStore): MiddlewareHandler<ApiEnv> {
-  return async (c, next) => {
-    c.set('deviceKey', await deviceKeyOf(c, devices));
-    await next();
-  };
 }

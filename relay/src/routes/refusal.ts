@@ -1,10 +1,9 @@
 import { ERROR_STATUS, type ErrorCode, type ErrorReply } from '@kkachi/contract/errors';
-import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 
 import { isOutage } from '../db/outage';
-import type { Call } from './api';
+import { sendJsonBytes } from './send';
 
 /** Thrown anywhere in a route, and answered in the API's error format. */
 export class Refusal extends Error {
@@ -17,30 +16,29 @@ export class Refusal extends Error {
   }
 }
 
-export function refuseInvalid({ issues: [issue] }: z.core.$ZodError): Refusal {
-  const field = issue?.path.join('.');
-  return new Refusal('invalid_request', `${issue?.message}${field ? ` (${field})` : ''}`);
+export function validate<Schema extends z.ZodType>(schema: Schema, given: unknown): z.output<Schema> {
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const { message, path } = result.error.issues[0]!;
+  throw new Refusal('invalid_request', path.length > 0 ? `${message} (${path.join('.')})` : message);
 }
 
-function toRefusal(error: Error, c: Call, logger: Logger): Refusal {
+function toRefusal(error: Error, logger: Logger): Refusal {
   if (error instanceof Refusal) return error;
-  // Hono's validators throw the first, and the second is a body that broke off.
-  if (error instanceof HTTPException || error === c.env.incoming.errored) {
-    return new Refusal('invalid_request', 'The body must be JSON, sent as application/json');
-  }
   if (isOutage(error)) return new Refusal('unavailable', 'The relay cannot reach its database', 2000);
   logger.error({ error }, 'call failed');
   return new Refusal('internal', 'The relay failed to handle this call');
 }
 
-export function answerError(error: Error, c: Call, logger: Logger): Response {
-  const { code, message, retryAfterMs } = toRefusal(error, c, logger);
+export function answerError(error: Error, logger: Logger): Response {
+  const { code, message, retryAfterMs } = toRefusal(error, logger);
+  const headers: Record<string, string> = {};
   if (retryAfterMs !== undefined) {
-    c.header('Retry-After', String(Math.max(1, Math.ceil(retryAfterMs / 1000))));
-    c.header('Access-Control-Expose-Headers', 'Retry-After');
+    headers['Retry-After'] = String(Math.max(1, Math.ceil(retryAfterMs / 1000)));
+    headers['Access-Control-Expose-Headers'] = 'Retry-After';
   }
-  // The rest of a half-read body stands in the way of any further call.
-  if (c.env.incoming.readableDidRead && !c.env.incoming.complete) c.header('Connection', 'close');
-  if (code === 'missing_secret') c.header('WWW-Authenticate', 'Bearer');
-  return c.json({ error: { code, message } } satisfies ErrorReply, ERROR_STATUS[code]);
+  if (code === 'missing_secret') headers['WWW-Authenticate'] = 'Bearer';
+
+  const reply: ErrorReply = { error: { code, message } };
+  return sendJsonBytes(JSON.stringify(reply), headers, ERROR_STATUS[code]);
 }

@@ -1,72 +1,67 @@
-import { createRoute } from '@hono/zod-openapi';
 import { LIMITS } from '@kkachi/contract/limits';
 import { ruleBodySchema, rulesReplySchema } from '@kkachi/contract/rule';
 import { idSchema } from '@kkachi/contract/text';
 
-import { listRules, removeRule, saveRule } from '../alerts/rule-store';
-import type { Api, ApiParts } from './api';
-import { BY_SECRET, deviceParams, refuseDevice, requireDevice } from './identity';
-import { Refusal } from './refusal';
-import { DONE, DONE_REPLIES, jsonBody, limitBody, replies } from './shapes';
+import { listRules, removeRule, saveRule, type RuleAddress } from '../alerts/rule-store';
+import { addRoute } from './add-route';
+import type { Api, ApiParts, Call } from './api';
+import { deviceKeyOf, OF_DEVICE, refuseDevice } from './identity';
+import { Refusal, validate } from './refusal';
+import { sendDone, sendJson } from './send';
 
-const ruleParams = deviceParams.extend({ ruleId: idSchema });
+const OF_RULE = {
+  ...OF_DEVICE,
+  path: '/devices/{deviceId}/rules/{ruleId}',
+  params: OF_DEVICE.params.extend({ ruleId: idSchema }),
+};
 
 export function addRuleRoutes(api: Api, { database, devices, limits, metrics, now }: ApiParts): void {
-  const identify = requireDevice(devices);
-  const oneRule = {
-    path: '/devices/{deviceId}/rules/{ruleId}',
-    security: BY_SECRET,
-    responses: DONE_REPLIES,
-  };
+  async function ruleOf(c: Call): Promise<RuleAddress> {
+    const deviceKey = await deviceKeyOf(c, devices);
+    return { deviceKey, id: validate(OF_RULE.params, c.req.param()).ruleId };
+  }
 
-  api.openapi(
-    createRoute({
+  addRoute(
+    api,
+    {
+      ...OF_DEVICE,
       method: 'get',
       path: '/devices/{deviceId}/rules',
       summary: "List a device's rules.",
-      security: BY_SECRET,
-      middleware: identify,
-      request: { params: deviceParams },
-      responses: replies(rulesReplySchema),
-    }),
-    async (c) => c.json({ rules: await listRules(database.queries, c.var.deviceKey) }, 200),
+      reply: rulesReplySchema,
+    },
+    async (c) => sendJson({ rules: await listRules(database.queries, await deviceKeyOf(c, devices)) }),
   );
 
-  api.openapi(
-    createRoute({
-      ...oneRule,
+  addRoute(
+    api,
+    {
+      ...OF_RULE,
       method: 'put',
       summary: 'Save a rule, and check it against the last 24 hours.',
-      middleware: [identify, limitBody(32)],
-      request: { params: ruleParams, body: jsonBody(ruleBodySchema) },
-    }),
-    async (c) => {
-      const { deviceKey } = c.var;
-      await limits.countDevice('rule changes', deviceKey);
+      body: { schema: ruleBodySchema, maxKilobytes: 32 },
+    },
+    async (c, { readBody }) => {
+      const rule = await ruleOf(c);
+      await limits.countDevice('rule changes', rule.deviceKey);
       await limits.countAddress('saved rules', c);
 
-      const rule = { deviceKey, id: c.req.valid('param').ruleId };
-      const outcome = await saveRule(database, rule, c.req.valid('json'), now());
+      const outcome = await saveRule(database, rule, await readBody(), now());
       if (outcome.kind === 'unknown_device') throw refuseDevice(outcome.kind);
       if (outcome.kind !== 'saved') {
         throw new Refusal(outcome.kind, `A device can have at most ${LIMITS.rulesPerDevice} rules`);
       }
       metrics.alertsRecorded.inc(outcome.alerts);
-      return c.json(DONE, 200);
+      return sendDone();
     },
   );
 
-  api.openapi(
-    createRoute({
-      ...oneRule,
-      method: 'delete',
-      summary: 'Remove a rule. Succeeds when it is already gone.',
-      middleware: identify,
-      request: { params: ruleParams },
-    }),
+  addRoute(
+    api,
+    { ...OF_RULE, method: 'delete', summary: 'Remove a rule. Succeeds when it is already gone.' },
     async (c) => {
-      await removeRule(database, { deviceKey: c.var.deviceKey, id: c.req.valid('param').ruleId }, now());
-      return c.json(DONE, 200);
+      await removeRule(database, await ruleOf(c), now());
+      return sendDone();
     },
   );
 }

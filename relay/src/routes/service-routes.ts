@@ -1,38 +1,34 @@
-import { createRoute } from '@hono/zod-openapi';
 import { communityRequestSchema } from '@kkachi/contract/community-request';
 import { sql } from 'drizzle-orm';
 
 import { description, version } from '../../package.json';
+import { addRoute } from './add-route';
 import type { Api, ApiParts } from './api';
-import { DONE, DONE_REPLIES, jsonBody, limitBody } from './shapes';
+import { sendDone, sendJson } from './send';
 
 export function addServiceRoutes(api: Api, { database, requestBox, limits }: ApiParts): void {
-  api.openapi(
-    createRoute({
+  addRoute(
+    api,
+    {
       method: 'post',
       path: '/requests',
       summary: 'Ask for a community to be added. The address is stored, and never fetched.',
-      middleware: limitBody(16),
-      request: { body: jsonBody(communityRequestSchema) },
-      responses: DONE_REPLIES,
-    }),
-    async (c) => {
+      body: { schema: communityRequestSchema, maxKilobytes: 16 },
+    },
+    async (c, { readBody }) => {
+      const request = await readBody();
       await limits.countAddress('requests', c);
-      await requestBox(c.req.valid('json'));
-      return c.json(DONE, 200);
+      await requestBox(request);
+      return sendDone();
     },
   );
 
-  api.openapi(
-    createRoute({
-      method: 'get',
-      path: '/health',
-      summary: 'Succeeds while the database answers.',
-      responses: DONE_REPLIES,
-    }),
-    async (c) => {
+  addRoute(
+    api,
+    { method: 'get', path: '/health', summary: 'Succeeds while the database answers.' },
+    async () => {
       await database.queries.execute(sql`select 1`);
-      return c.json(DONE, 200);
+      return sendDone();
     },
   );
 
@@ -41,11 +37,11 @@ export function addServiceRoutes(api: Api, { database, requestBox, limits }: Api
     scheme: 'bearer',
   });
   let document: object | undefined;
-  api.get('/openapi.json', (c) => {
+  api.get('/openapi.json', () => {
     document ??= api.getOpenAPI31Document({
       openapi: '3.1.0',
       info: { title: 'Kkachi relay', description, version },
     });
-    return c.json(document);
+    return sendJson(document);
   });
 }
