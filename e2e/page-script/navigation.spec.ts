@@ -35,6 +35,11 @@ const TAPS = [
     `<a id="buy" href="https://shop.example/1" onclick="window.open('${AFFILIATE}'); return false">Buy</a>`,
     AFFILIATE,
   ],
+  [
+    'a button that opens a blank window and then steers it',
+    `<button id="buy" onclick="const tab = window.open('about:blank'); tab.focus(); tab.location.href = '${AFFILIATE}'">Buy</button>`,
+    AFFILIATE,
+  ],
   ['an app link', `<a id="buy" href="${INTENT}">Buy</a>`, INTENT],
   [
     'a link that a pop-under rides on',

@@ -4,6 +4,7 @@ import { whenParsed } from '../elements';
 import { hookMethod } from '../hooks';
 import { encodeQuery } from '../loading/legacy-encoding';
 import { forEachRealm } from '../realms';
+import { createEmptyWindow } from './empty-window';
 import { isSamePage, isSameSite, scrollToPlace } from './places';
 import { whenRefreshIsDue } from './refresh';
 import { watchTaps } from './taps';
@@ -59,8 +60,9 @@ export function guardNavigation(page: Page, send: Send | null): void {
 
   forEachRealm((realm) => {
     hookMethod(realm, 'open', (_, [address]) => {
-      if (address) request(resolve(String(address as string | URL)), 'window');
-      return null;
+      const navigate = (to: string): void => request(resolve(String(to)), 'window');
+      if (address && address !== 'about:blank') navigate(address as string);
+      return taps.isUnspent() ? createEmptyWindow(navigate) : null;
     });
     // A link that is in no document navigates without any listener hearing of it.
     hookMethod(realm.HTMLElement.prototype, 'click', (element, _, proceed) => {

@@ -3,6 +3,8 @@ import { watchPage } from './page-changes';
 
 /** Few enough that scrolling stays smooth between slices, and enough that a long page is done in a second. */
 const SLICE = 600;
+/** Up to this many, finding those on screen would save nothing. */
+const SCREENFUL = 150;
 
 function onScreen(elements: HTMLElement[]): HTMLElement[] {
   // Smaller text pulls more of the page into view.
@@ -41,7 +43,7 @@ export function startSweep(inlineStyle: RegExp, restyle: (elements: HTMLElement[
     const viewChanged = roots.size > 0 || scrolledTo !== scrollY;
     takeRoots();
     const all = Array.from(waiting);
-    const urgent = viewChanged && all.length > SLICE ? onScreen(all) : [];
+    const urgent = viewChanged && all.length > SCREENFUL ? onScreen(all) : [];
     return urgent.length > 0 ? urgent : all.slice(0, SLICE);
   }
 
