@@ -8,7 +8,7 @@ import { Input } from '@/components/ui/Input';
 import { enterKeywords, type KeywordEntry } from '@/lib/rules/keyword-entry';
 import { describeProblem } from '@/lib/rules/rule-words';
 import type { Tone } from '@/theme/palette';
-import { themedStyles } from '@/theme/use-theme';
+import { themedStyles, useTheme } from '@/theme/use-theme';
 
 interface KeywordFieldProps {
   label: string;
@@ -36,6 +36,7 @@ export function KeywordField({
   onFocus,
 }: KeywordFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { crowded } = useTheme();
   const styles = useStyles();
   const [draft, setDraft] = useState('');
   const [problem, setProblem] = useState<KeywordEntry['problem']>(null);
@@ -91,7 +92,7 @@ export function KeywordField({
         key={inputKey}
         autoFocus={inputKey > 0}
         aria-label={label}
-        placeholder={t(keywords.length > 0 ? 'rules.addAnother' : 'rules.addKeyword')}
+        placeholder={t(crowded || keywords.length > 0 ? 'rules.addKeywordShort' : 'rules.addKeyword')}
         value={draft}
         onChangeText={(text) => edit(text)}
         onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}

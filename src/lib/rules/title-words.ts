@@ -8,12 +8,13 @@ const LETTER = 'A-Za-zÀ-ÖØ-öø-ɏＡ-Ｚａ-ｚ가-힣ㄱ-ㅣぁ-ヺー一-�
 const WORD = new RegExp(`[${LETTER}\\d]+(?:(?:[-.+&']|,(?=\\d{3}))[${LETTER}\\d]+)*`, 'g');
 const PRICE_OR_NUMBER = /^[\d,.]+(?:[만천]?원대?|달러)?$/;
 
-// Deal titles read "[shop] product (price/shipping)" or "Product $price @ shop".
+// Deal titles read "[shop] product (price/shipping)" or "Product + extra $price @ shop".
 const ASIDE = /\[[^\]]*\]|\([^)]*\)|【[^】]*】/g;
-const PRICE_ONWARDS = /\s(?:[A-Z]{0,2}\$|@).*/;
+const AFTER_PRODUCT = /\s(?:[A-Z]{0,2}\$|[-+@/외]\s).*/;
 
 const SALES_TALK = new Set(
   `무료 무배 무료배송 배송 할인 특가 핫딜 쿠폰 카드 최저가 역대가 세트 증정 행사 한정 대용량 국내산 정품 품절 종료 택
+   이벤트 기념 출시 세일 특가전 모음전 단품 포함 미포함 재입고 예판 사전예약
    a an and the for from in of on or to with off free delivered delivery shipped pack sale new`.split(/\s+/),
 );
 
@@ -37,7 +38,7 @@ export function wordsToExclude(title: string, rule: RuleConditions): string[] {
 
 /** Words that name what a deal sells, the likeliest first. */
 export function productWords(title: string): string[] {
-  const words = titleWords(title.replace(ASIDE, ' ').trim().replace(PRICE_ONWARDS, '')).filter(
+  const words = titleWords(title.replace(ASIDE, ' ').trim().replace(AFTER_PRODUCT, '')).filter(
     (word) => !SALES_TALK.has(foldText(word)) && !/^(?:\d|[a-z]$|x\d)/i.test(word),
   );
   // Both languages put the brand first and the kind of thing last, before its model and size.

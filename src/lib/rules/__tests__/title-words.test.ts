@@ -11,6 +11,7 @@ test.each([
   ['[네이버] 제주 감귤 10kg 무료배송', '감귤'],
   ['[G마켓]삼성 990 PRO SSD 2TB(199,000원)', 'SSD'],
   ['Anker USB-C Charger 100W $39 Delivered @ Amazon AU', 'Charger'],
+  ['[옥션] 시골 사골곰탕 6팩 + 소면 2봉 이벤트', '사골곰탕'],
   ['RTX5070 849,000원', 'RTX5070'],
   ['[옥션] (9,900원)', undefined],
 ])('the keyword guessed for %j is %j', (title, keyword) => {
