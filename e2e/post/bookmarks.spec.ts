@@ -1,4 +1,5 @@
 import { manyBookmarks } from '../../test/app/builders';
+import { settle } from '../support/hold-still';
 import { expect, test } from './fixtures';
 import { DEAL_TITLE, postPath } from './post-view';
 
@@ -36,6 +37,22 @@ test('offline, Undo returns a bookmark to its place', async ({ app, context, pag
 
   await expect.poll(() => top('Saved 2')).toBe(place);
   await expect(page.getByText('Saved 2')).toBeInViewport({ ratio: 1 });
+});
+
+test('the list keeps its place when the text grows', async ({ app, page }) => {
+  await app.open('/bookmarks', { state: { bookmarks: { items: manyBookmarks(200) } } });
+  const topRow = () =>
+    page.evaluate(() => Number(/Saved (\d+)/.exec(document.elementFromPoint(20, 150)!.textContent)?.[1]));
+  await page.getByText('Saved 3', { exact: true }).hover();
+  await page.mouse.wheel(0, 3000);
+  await expect.poll(topRow).toBeGreaterThan(30);
+  await settle(page);
+  const before = await topRow();
+
+  await app.changeSettings({ textScale: 1.5 });
+
+  await expect(page.getByText(`Saved ${before + 1}`, { exact: true })).toHaveCSS('font-size', '24px');
+  await expect(page.getByText(`Saved ${before + 1}`, { exact: true })).toBeInViewport();
 });
 
 test('5,000 bookmarks draw only a screenful, and the oldest can be found and removed', async ({

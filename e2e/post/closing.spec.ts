@@ -1,4 +1,4 @@
-import { someBoards } from '../../test/app/builders';
+import { aHistory, anAlert, someBoards } from '../../test/app/builders';
 import { expect, test } from './fixtures';
 import { bookmarkOf, DEAL_TITLE, postPath, shownPage } from './post-view';
 
@@ -55,6 +55,17 @@ test('the post follows the finger over the screen it came from, and returns if l
 
   await touch.swipe(EDGE, { x: 220 });
   await expect(page).toHaveURL(/\/bookmarks$/);
+});
+
+test('a post opened from the alert history closes onto it', async ({ app, page, sites, touch }) => {
+  const { url, title } = sites.emit({ title: DEAL_TITLE });
+  await app.open('/alerts', { state: { alerts: aHistory([anAlert({ url, title })]) } });
+  await touch.tap(page.getByText(title));
+  await shownPage(page).locator('article').waitFor();
+
+  await touch.swipe(EDGE, { x: 220 });
+
+  await expect(page).toHaveURL(/\/alerts$/);
 });
 
 test('a post opened by a link closes onto the Boards tab', async ({ app, page, sites, touch }) => {

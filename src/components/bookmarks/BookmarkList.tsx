@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { keyByPlace } from '@/components/shared/key-by-place';
 import { useToast } from '@/components/ui/Toast';
 import { useContentStyle } from '@/components/ui/use-content-style';
 import type { Bookmark } from '@/lib/bookmarks/bookmark';
@@ -17,9 +18,6 @@ interface BookmarkListProps {
   /** A new search starts from the top. */
   query: string;
 }
-
-// Holding the first row still would leave a new bookmark above it, out of sight.
-const NO_ANCHOR = { disabled: true };
 
 export function BookmarkList({ bookmarks, query }: BookmarkListProps): ReactNode {
   const { t } = useTranslation();
@@ -46,10 +44,9 @@ export function BookmarkList({ bookmarks, query }: BookmarkListProps): ReactNode
     <FlashList
       ref={list}
       data={bookmarks}
-      keyExtractor={({ postId }) => postId}
+      keyExtractor={keyByPlace}
       renderItem={({ item }) => <BookmarkRow bookmark={item} now={now} onOpen={open} onRemove={remove} />}
       contentContainerStyle={useContentStyle()}
-      maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

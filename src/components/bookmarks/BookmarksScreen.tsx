@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderBand } from '@/components/ui/HeaderBand';
 import { HeaderSearch } from '@/components/ui/HeaderSearch';
-import { Page, PageScroll } from '@/components/ui/Page';
+import { KeyboardPage } from '@/components/ui/KeyboardPage';
+import { PageScroll } from '@/components/ui/Page';
 import { selectBookmarks } from '@/lib/bookmarks/bookmarks-slice';
 import { searchBookmarks } from '@/lib/bookmarks/search-bookmarks';
 import { useAppSelector } from '@/lib/store/hooks';
@@ -28,7 +29,7 @@ export function BookmarksScreen(): ReactNode {
       : t('bookmarks.matches', { shown: shown.length, total });
 
   return (
-    <Page>
+    <KeyboardPage>
       <HeaderBand title={t('common.tabs.bookmarks')} subtitle={total > 0 ? tally : t('bookmarks.tagline')}>
         {(total >= SEARCHABLE_FROM || typed !== '') && (
           <HeaderSearch
@@ -61,6 +62,6 @@ export function BookmarksScreen(): ReactNode {
           )}
         </PageScroll>
       )}
-    </Page>
+    </KeyboardPage>
   );
 }

@@ -1,10 +1,10 @@
-import { useNavigation } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { revealCoveredScreens } from '@/components/shared/covered-screens';
 import { goBack } from '@/lib/go-back';
 import { themedStyles } from '@/theme/use-theme';
 
@@ -23,22 +23,18 @@ const COAST_SECONDS = 0.15;
 /** A screen that follows a finger from its left edge, and closes. On iOS the navigator does this itself. */
 export function EdgeSwipe({ header, footer, children }: EdgeSwipeProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   // A pan's own translation starts only once it is recognised, and would trail the finger.
   const touchedAt = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  // Only for the length of a swipe, since a browser's keyboard reaches whatever is displayed.
-  function showScreenBeneath(isShown: boolean): void {
-    if (Platform.OS === 'web') navigation.setOptions({ presentation: isShown ? 'transparentModal' : 'card' });
-  }
+  useEffect(() => () => revealCoveredScreens(false), []);
 
   const pan = Gesture.Pan()
     .activeOffsetX(8)
     .onBegin(({ absoluteX }) => touchedAt.set(absoluteX))
-    .onStart(() => scheduleOnRN(showScreenBeneath, true))
+    .onStart(() => scheduleOnRN(revealCoveredScreens, true))
     .onUpdate(({ absoluteX }) => offset.set(Math.max(0, absoluteX - touchedAt.get())))
     .onEnd(({ velocityX }, wasReleased) => {
       // Android cancels the touch when it takes the swipe for its own Back.
@@ -47,13 +43,14 @@ export function EdgeSwipe({ header, footer, children }: EdgeSwipeProps): ReactNo
         withTiming(closes ? width : 0, SLIDE, (finished) => {
           if (!finished) return;
           if (closes) scheduleOnRN(goBack);
-          else scheduleOnRN(showScreenBeneath, false);
+          else scheduleOnRN(revealCoveredScreens, false);
         }),
       );
     });
 
   return (
-    <View style={styles.clip}>
+    // iOS's web view makes room for the keyboard by itself.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.clip}>
       {' '}
       <Animated.View style={[styles.screen, slide]}>
         {header}
@@ -67,7 +64,7 @@ export function EdgeSwipe({ header, footer, children }: EdgeSwipeProps): ReactNo
         </View>
         {footer}
       </Animated.View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

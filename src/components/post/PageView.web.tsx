@@ -25,7 +25,7 @@ export function PageView(props: PageViewProps): ReactNode {
     const message = source === null || source === frame.current?.contentWindow ? receive(data) : null;
     if (message?.type === 'need-page') {
       const fetched = await fetchPage(options.url, signal);
-      if (fetched.type === 'page') send(showPageCommand(fetched.html));
+      if (fetched.type === 'post') send(showPageCommand(fetched.html, fetched.encoding));
       else if (!signal.aborted) onEvent(fetched);
     } else if (message?.type === 'redirect' && message.url === options.url) {
       // A sandboxed frame cannot be kept from leaving, so this may be its last word.

@@ -27,7 +27,7 @@ const PERCENT_LOADED: Partial<Record<Visit['status'], number>> = { loading: 20, 
 
 /** What the bars name and act on: the post, or the page that its links have led to. */
 function linkOnShow(post: PostLink, { current, behind }: Session): PostLink {
-  const link = behind.length === 0 ? post : linkToPage(current.url);
+  const link = current.url === (behind[0] ?? current).url ? post : linkToPage(current.url);
   return { ...link, title: link.title || current.title || (hostOf(link.url) ?? link.url) };
 }
 

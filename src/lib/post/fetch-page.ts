@@ -1,4 +1,5 @@
-import { decodePage } from '@page-script/page-encoding';
+import type { DecodedPage } from '@page-script/page-encoding';
+import { readResponse } from '@page-script/read-response';
 
 import { pageAddress } from '@/lib/fetcher/addresses';
 import { report } from '@/lib/report';
@@ -6,10 +7,7 @@ import { report } from '@/lib/report';
 import { isSameSite, overHttps, siteAt, withoutFragment } from './addresses';
 import type { PageEvent } from './session/session';
 
-/** For these the site's own page says best what became of the post. */
-const GONE_STATUSES = [404, 410];
-
-type Fetched = { type: 'page'; html: string } | PageEvent;
+type Fetched = ({ type: 'post' } & DecodedPage) | PageEvent;
 
 async function readReply(response: Response, url: string): Promise<Fetched> {
   const { headers, ok, status } = response;
@@ -21,11 +19,10 @@ async function readReply(response: Response, url: string): Promise<Fetched> {
     return isSameSite(finalUrl, url) ? { type: 'redirect', url: finalUrl } : { type: 'left-site', url };
   }
 
-  const contentType = headers.get('Content-Type');
-  const isHtml = /^text\/html/i.test(contentType ?? '');
-  if (!ok && !(isHtml && GONE_STATUSES.includes(status))) return { type: 'failed', status };
-  if (!isHtml) return { type: 'left-site', url };
-  return { type: 'page', html: decodePage(new Uint8Array(await response.arrayBuffer()), contentType).html };
+  const read = await readResponse(response);
+  if (read.type !== 'fallback') return read;
+  // A browser has no direct load to fall back on.
+  return read.reason === 'not-html' ? { type: 'left-site', url } : { type: 'failed', status };
 }
 
 /** Gets a post for the web build, whose sandboxed frame cannot fetch it as a phone's shell does. */

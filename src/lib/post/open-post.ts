@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import type { AppThunk } from '@/lib/store/create-store';
 
@@ -10,6 +11,7 @@ const addressesOpenedHere = new Set<string>();
 
 export function openPost({ postId, boardId, title, url }: PostLink): AppThunk {
   return (dispatch) => {
+    Keyboard.dismiss();
     addressesOpenedHere.add(url);
     router.push({ pathname: '/post', params: { url, postId, boardId, title } });
     dispatch(postOpened({ postId }));

@@ -1,3 +1,6 @@
+import { runInNewContext } from 'node:vm';
+
+import { COMMAND_RECEIVER } from '@page-script/page-options';
 import { webViews } from '@test/app/fake-web-view';
 import { openURL } from 'expo-linking';
 import { act, screen } from 'expo-router/testing-library';
@@ -30,6 +33,16 @@ test('a post loads as a shell at its own address, with the safe settings that th
   expect(webView().props.injectedJavaScriptBeforeContentLoaded).toBeUndefined();
   expect(screen.getByText('Ppomppu · 뽐뿌게시판')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('the script injected after a load reads nothing of a page that is guarded already', async () => {
+  await open();
+  const get = jest.fn();
+  runInNewContext(webView().props.injectedJavaScript!, {
+    window: new Proxy({ [COMMAND_RECEIVER]: true }, { get }),
+    Object: new Proxy({}, { get }),
+  });
+  expect(get).not.toHaveBeenCalled();
 });
 
 test('the app opens any address that the relay gave', async () => {

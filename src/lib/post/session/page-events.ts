@@ -19,10 +19,11 @@ function loadDirectly(session: Session): Session {
 }
 
 function fallBack(session: Session, { reason }: PageMessageOf<'fallback'>): Step {
-  const { url, mode } = session.current;
+  const { url, mode, restartedAt } = session.current;
   if (mode === 'direct') return { session };
-  // A web view can show a photo, but an attachment would leave it blank.
-  const isAttachment = reason === 'not-html' && session.behind.length > 0 && !PHOTO_FILE.test(url);
+  const isThePost = session.behind.length === 0 && restartedAt.length === 0;
+  // A web view can show a photo, but an attachment would leave it blank, and Android would download it unasked.
+  const isAttachment = reason === 'not-html' && !isThePost && !PHOTO_FILE.test(url);
   return isAttachment ? leaveSite(session, url) : { session: loadDirectly(session) };
 }
 

@@ -107,6 +107,13 @@ test('a tapped photo shows in place, and an attachment goes to the browser', () 
   ]);
 });
 
+test('with no tap, a page cannot start a download', () => {
+  const reader = reading();
+  reader.hears({ type: 'redirect', url: 'https://cdn.clien.net/a.apk' });
+  reader.hears({ type: 'fallback', reason: 'not-html' });
+  expect([reader.opened, reader.page.failure]).toEqual([[], 'elsewhere']);
+});
+
 test('whatever happens without a tap, nothing opens and the view stays on its site', () => {
   const url = fc.constantFrom(POST, NEXT, SHOP, AD, 'market://a', 'about:blank', '', 'https://theqoo.net/');
   const event = fc.record({
