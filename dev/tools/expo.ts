@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 import { fromRoot } from './project';
 
-export const EXPO_CLI = require.resolve('expo/bin/cli');
+export const EXPO_CLI = fromRoot('node_modules/expo/bin/cli');
 
 /** Kkachi takes no hosted service, so Expo's tools have no reason to go online. */
 export const EXPO_OFFLINE = {

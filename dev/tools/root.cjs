@@ -1,0 +1,2 @@
+// Plain CommonJS, because tsx gives a wrong __dirname to TypeScript that an ES module imports.
+exports.ROOT = require('node:path').resolve(__dirname, '../..');
