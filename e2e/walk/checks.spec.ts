@@ -1,6 +1,7 @@
-import { expect, test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { findAxeFaults, findLayoutFaults } from './checks';
+import { expect, test } from '../support/fixtures';
+import { doubleSystemFontScale, findAxeFaults, findLayoutFaults } from './checks';
 
 function show(page: Page, body: string) {
   return page.setContent(`<!doctype html><html lang="en"><title>Planted</title>
@@ -95,4 +96,18 @@ test('the axe check catches faint text and a switch without a state', async ({ p
     expect.stringContaining('aria-required-attr'),
     expect.stringContaining('color-contrast'),
   ]);
+});
+
+test('a fixed height planted in the real app shows as soon as its text outgrows it', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const button = page.getByRole('button').filter({ hasText: 'Add boards' });
+  await button.evaluate((element) => Object.assign(element.style, { height: '48px', overflow: 'hidden' }));
+  expect(await findLayoutFaults(page)).toEqual([]);
+
+  await app.changeSettings({ textScale: 1.5 });
+  await doubleSystemFontScale(page);
+  await expect.poll(() => findLayoutFaults(page)).toContain('"Add boards" is clipped');
 });

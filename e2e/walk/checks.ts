@@ -34,3 +34,11 @@ export async function findAxeFaults(page: Page): Promise<string[]> {
       }),
     );
 }
+
+/** The web build takes the system's font scale from the root element. */
+export function doubleSystemFontScale(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    document.documentElement.style.fontSize = '200%';
+    window.dispatchEvent(new Event('resize'));
+  });
+}

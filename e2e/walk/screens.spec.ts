@@ -5,17 +5,10 @@ import { expect } from '../support/fixtures';
 import { settle } from '../support/hold-still';
 import { PHONE } from '../support/phone';
 import { testEachScene } from '../support/scene';
-import { findAxeFaults, findLayoutFaults } from './checks';
+import { doubleSystemFontScale, findAxeFaults, findLayoutFaults } from './checks';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const TABLET = { width: 768, height: 1024 };
-
-function doubleSystemFontScale(page: Page): Promise<void> {
-  return page.evaluate(() => {
-    document.documentElement.style.fontSize = '200%';
-    window.dispatchEvent(new Event('resize'));
-  });
-}
 
 testEachScene(async ({ app, page, language }) => {
   const sightings = new Map<string, Set<string>>();
