@@ -148,3 +148,23 @@ test('the focused field and Save stay in view when a keyboard takes half the scr
   await expect(field(page, 'Minimum comments')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Save alert')).toBeInViewport({ ratio: 1 });
 });
+
+for (const [permission, place] of [
+  ['granted', '/board/ppomppu-ppomppu'],
+  ['default', '/alerts'],
+] as const) {
+  test(`with the permission ${permission}, saving a rule made from a deal leads to ${place}`, async ({
+    app,
+    page,
+    relay,
+    t,
+  }) => {
+    relay.emit({ title: '[11번가] 65W GaN 3포트 충전기 (17,900원/무료)' });
+    await app.open('/board/ppomppu-ppomppu', { permission });
+    for (const name of [t('feed.menu.open'), 'Alert me about deals like this', 'Add GaN', 'Save alert'])
+      await button(page, name).tap();
+
+    await expect(page).toHaveURL(({ pathname }) => pathname === place);
+    await expect.poll(relay.rules).toMatchObject([{ includeKeywords: ['충전기', 'GaN'] }]);
+  });
+}

@@ -85,7 +85,7 @@ export const HistoryCard = memo(function HistoryCard({ entry, now, onExclude }: 
         )}
         {rule && !hiddenBy && (
           <IconButton
-            icon="ellipsis-horizontal"
+            icon="ellipsis-vertical"
             label={t('alerts.history.options', { title })}
             onPress={() => onExclude(entry)}
             style={styles.options}

@@ -105,5 +105,5 @@ const useStyles = themedStyles(({ space, type }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.small },
   icon: { minHeight: type('label').lineHeight, justifyContent: 'center' },
   words: { flex: 1, gap: space.hair },
-  more: { marginVertical: -space.small },
+  more: { marginTop: -space.medium },
 }));
