@@ -31,6 +31,7 @@ const useStyles = themedStyles(({ space }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.medium,
+    paddingTop: space.tiny,
   },
-  title: { flexShrink: 1, paddingTop: space.tiny, textTransform: 'uppercase', letterSpacing: 0.3 },
+  title: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.3 },
 }));
