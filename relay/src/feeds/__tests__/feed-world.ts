@@ -2,6 +2,7 @@ import { findBoard } from '@kkachi/contract/catalogue';
 import { feedPageSchema } from '@kkachi/contract/feed';
 import { onTestFinished, vi } from 'vitest';
 
+import { buildDeal } from '../../../../test/scripted-source';
 import { bodyText } from '../cached-page';
 import { createFeeds } from '../feeds';
 
@@ -13,23 +14,7 @@ export const FAILED = { kind: 'failed', cause: 'the site is in trouble' };
 export const BUSY = { kind: 'busy', retryAfterMs: 5000 };
 
 export function post(number, overrides = {}) {
-  return {
-    boardId: HUMOR.id,
-    id: `site:${number}`,
-    title: `Post ${number}`,
-    url: `https://example.com/${number}`,
-    author: 'sam',
-    postedAt: new Date(number * 1000).toISOString(),
-    upvotes: 0,
-    comments: 0,
-    thumbnailUrl: null,
-    adult: false,
-    ended: false,
-    spoiler: false,
-    timePrecision: 'exact',
-    titleCut: false,
-    ...overrides,
-  };
+  return buildDeal({ id: `site:${number}`, postedAt: new Date(number * 1000).toISOString(), ...overrides });
 }
 
 export const listing = (...numbers) => ({ kind: 'posts', posts: numbers.map((n) => post(n)), hasMore: true });
