@@ -71,7 +71,7 @@ function Line({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }
 
 const useStyles = themedStyles(({ space, type }) => ({
   sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.small, rowGap: space.tiny },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tiny },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-start', gap: space.tiny },
   icon: { minHeight: type('caption').lineHeight, justifyContent: 'center' },
   text: { flexShrink: 1 },
 }));
