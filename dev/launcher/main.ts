@@ -1,3 +1,4 @@
+import { setInterval } from 'node:timers';
 import { parseArgs } from 'node:util';
 
 import { launch, type Part } from './launch';
