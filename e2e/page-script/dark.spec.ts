@@ -67,6 +67,8 @@ inBothEngines(() => {
       await view.styles('body *', 'color'),
       await view.styles('body *', 'background-color'),
     ];
+    // The page's own transition from its unstyled colours has to end first.
+    await expect.poll(() => view.styles('blockquote', 'color')).toEqual(['rgb(34, 34, 34)']);
     await view.until(() => document.getAnimations().length === 0);
     const light = await colours();
     expect(await view.run(() => '__kkachiDarkEngine' in window)).toBe(false);
