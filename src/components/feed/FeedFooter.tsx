@@ -29,13 +29,10 @@ export function FeedFooter({ handle: { source, feed, loadMore }, paging }: FeedF
       <TroubleNotice trouble={feed.paging.trouble} detail={t('feed.trouble.atEnd')} onRetry={loadMore} />
     );
   }
+  if (feed.paging.isRunning) return <SkeletonRows label={t('common.loading')} count={1} />;
   const hasOnlyCache = feed.page === 0 && feed.refresh.trouble !== null;
   if (feed.hasMore && !hasOnlyCache) {
-    return paging.isPaused ? (
-      <Button kind="tinted" label={t('feed.loadMore')} onPress={paging.carryOn} />
-    ) : (
-      <SkeletonRows label={t('common.loading')} count={1} />
-    );
+    return paging.isPaused && <Button kind="tinted" label={t('feed.loadMore')} onPress={paging.carryOn} />;
   }
   if (source.kind === 'deals') return !hasOnlyCache && <FeedNote text={t('feed.deals.end')} />;
 
