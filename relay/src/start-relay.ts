@@ -55,7 +55,7 @@ export async function startRelay(settings: Settings, overrides: RelayOverrides =
     onError: (error) => logger.error({ error }, 'feed refresh failed'),
   });
   const inbox = createInbox(database, now);
-  const waitingRoom = createWaitingRoom(inbox.read, database.notices);
+  const waitingRoom = createWaitingRoom(inbox, database.notices);
   const shared = { database, feeds, metrics, logger, now };
   const app = createApp({
     ...shared,

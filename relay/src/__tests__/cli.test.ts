@@ -1,13 +1,13 @@
-import { execFile } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 
-import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startStandInSites, type StandInSites } from '../../../dev/sites/server';
 import { RELAY_FROM_SOURCE } from '../../../dev/tools/relay-process';
 import { makeDataDir } from '../../../test/data-dir';
 import { describeOnBothDatabases } from '../../../test/databases';
-import { callRelay } from '../../../test/relay-client';
+import { callRelay, TestDevice } from '../../../test/relay-client';
 import { spawnRelay } from '../../../test/relay-process';
 
 let sites: StandInSites;
@@ -43,6 +43,31 @@ it('stops with one line that names a setting it cannot use', async () => {
     expect(output).not.toContain('hunter2');
   }
 });
+
+it.runIf(process.platform === 'linux')(
+  'ends when its disk refuses a write, having promised nothing',
+  async () => {
+    const settings = { DATA_DIR: await makeDataDir(), SITES_ORIGIN: sites.origin };
+    let relay = await spawnRelay(settings);
+    onTestFinished(async () => {
+      await relay.kill('SIGKILL');
+      rmSync(settings.DATA_DIR, { recursive: true });
+    });
+    const device = await new TestDevice(relay.url).register();
+    const id = await device.putRule();
+
+    execFileSync('prlimit', [`--pid=${relay.pid}`, '--fsize=1']);
+    await expect(device.putRule()).rejects.toThrow();
+    await vi.waitFor(() => expect(relay.output()).toMatch(/disk has room.*relay failed/), {
+      timeout: 30_000,
+    });
+    await relay.kill();
+
+    relay = await spawnRelay(settings);
+    device.relayUrl = relay.url;
+    expect(await device.rules()).toMatchObject([{ id }]);
+  },
+);
 
 describeOnBothDatabases('the requests command', (newDatabase) => {
   it('lists the most wanted site first, while the relay runs and after its clean stop', async () => {

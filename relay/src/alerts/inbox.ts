@@ -11,6 +11,8 @@ import { readInboxes } from './read-inboxes';
 
 export interface Inbox {
   read(deviceKey: number): Promise<Alert[]>;
+  /** The same, for a device whose inbox was empty a moment ago. */
+  readWoken(deviceKey: number): Promise<Alert[]>;
   acknowledge(receipt: Receipt): Promise<void>;
   sendTest(deviceKey: number): Promise<void>;
 }
@@ -18,6 +20,10 @@ export interface Inbox {
 export function createInbox({ queries }: Database, now: () => number): Inbox {
   return {
     read: batched(500, (deviceKeys) => readInboxes(queries, deviceKeys)),
+
+    // These hold an alert or two, so many fit in one read, and the last devices are told before the
+    // first come back to acknowledge.
+    readWoken: batched(10_000, (deviceKeys) => readInboxes(queries, deviceKeys)),
 
     acknowledge: batched(200, async (receipts) => {
       await acknowledgeAll(queries, receipts);

@@ -6,7 +6,7 @@ import type { Queries } from '../db/database';
 import { alerts, boards, listings, posts, rules, testAlerts } from '../db/schema';
 
 type Waiting = { device: number } & (
-  | { rule: string; post: number; board: number; test: null }
+  | { rule: string | null; post: number; board: number; test: null }
   | { rule: null; post: null; board: null; test: string }
 );
 
@@ -44,7 +44,8 @@ export async function readInboxes(queries: Queries, deviceKeys: number[]): Promi
     const inbox = inboxes.get(row.device)!;
     const deal = deals.get(`${row.post}/${row.board}`);
     if (row.test !== null) inbox.push(makeTestAlert(row.test));
-    else if (deal) inbox.push({ id: alertId(row.rule, deal.postId), ruleId: row.rule, ...deal });
+    // Either can be missing for a moment while expiry is at work.
+    else if (deal && row.rule) inbox.push({ id: alertId(row.rule, deal.postId), ruleId: row.rule, ...deal });
   }
   return deviceKeys.map((key) => inboxes.get(key)!);
 }

@@ -1,6 +1,7 @@
 import type { Alert } from '@kkachi/contract/alert';
 
 import type { Notices } from '../db/database';
+import type { Inbox } from './inbox';
 
 export interface Wait {
   /** The inbox as soon as it holds something; empty if the time runs out first. */
@@ -15,22 +16,20 @@ export interface WaitingRoom {
 }
 
 interface Waiter {
-  look(): void;
+  look(read: Inbox['read']): void;
   leave(): void;
 }
 
-export function createWaitingRoom(
-  read: (deviceKey: number) => Promise<Alert[]>,
-  notices: Notices,
-): WaitingRoom {
+export function createWaitingRoom(inbox: Pick<Inbox, 'read' | 'readWoken'>, notices: Notices): WaitingRoom {
   const waiters = new Map<number, Waiter[]>();
   const everyone = (): Waiter[] => [...waiters.values()].flat();
   let closed = false;
 
   notices.on('inbox', (deviceKeys) => {
-    for (const key of deviceKeys.split(',')) waiters.get(Number(key))?.forEach(({ look }) => look());
+    for (const key of deviceKeys.split(','))
+      waiters.get(Number(key))?.forEach(({ look }) => look(inbox.readWoken));
   });
-  notices.on('reconnected', () => everyone().forEach(({ look }) => look()));
+  notices.on('reconnected', () => everyone().forEach(({ look }) => look(inbox.readWoken)));
 
   function remove(deviceKey: number, waiter: Waiter): void {
     const others = waiters.get(deviceKey)!.filter((other) => other !== waiter);
@@ -44,7 +43,8 @@ export function createWaitingRoom(
       const answered = new Promise<Alert[]>((resolve, reject) => {
         let looking: Promise<unknown>;
         waiter = {
-          look: () => (looking = read(deviceKey).then((found) => found.length > 0 && resolve(found), reject)),
+          look: (read) =>
+            (looking = read(deviceKey).then((found) => found.length > 0 && resolve(found), reject)),
           // A read under way is awaited, so that a slow database is never taken for an empty inbox.
           leave: () => void looking.then(() => resolve([])),
         };
@@ -52,7 +52,7 @@ export function createWaitingRoom(
 
       // Listed before the first read, or an alert committed between the two would wake nobody.
       waiters.set(deviceKey, (waiters.get(deviceKey) ?? []).concat(waiter));
-      waiter.look();
+      waiter.look(inbox.read);
       const timer = setTimeout(waiter.leave, closed ? 0 : waitMs);
 
       const alerts = answered.finally(() => {

@@ -3,6 +3,7 @@ import type { EventEmitter } from 'node:events';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
+import type { Logger } from 'pino';
 
 import type { SiteTurn } from '../fetching/board-source';
 import { NoConnectionError } from './outage';
@@ -45,6 +46,13 @@ export async function listenForNotices(client: pg.ClientBase, notices: Notices):
     if (channel === 'inbox' || channel === 'listings') notices.emit(channel, payload ?? '');
   });
   await client.query('listen inbox; listen listings');
+}
+
+/** Unheard, the error of a connection that the database closed would end the process. */
+export function tolerateLostConnections(pool: pg.Pool, logger: Logger): void {
+  const noteLoss = (error: Error): void => logger.debug({ error }, 'pooled connection lost');
+  pool.on('error', noteLoss);
+  pool.on('connect', (client) => client.on('error', noteLoss));
 }
 
 /** Given the pool itself, Drizzle never returns a connection on which BEGIN failed. */

@@ -14,6 +14,7 @@ import {
   CONNECTION_WAIT_MS,
   listenForNotices,
   PLANNER_SETTINGS,
+  tolerateLostConnections,
   type Engine,
   type Notices,
 } from './database';
@@ -31,13 +32,19 @@ function lockFolder(dataDir: string): number {
   throw new Error(`${resolve(dataDir)} is in use by another relay. Only PostgreSQL can be shared.`);
 }
 
+function failOnHalt(): never {
+  throw new Error('The embedded database halted. Check that its disk has room.');
+}
+
 async function startWorker(workerData: WorkerSetup): Promise<Worker> {
   // A worker does not inherit the loader that runs the relay from its TypeScript source.
   const loadSource = `import('tsx/esm/api').then((tsx) => tsx.register() && import(${JSON.stringify(WORKER_FILE)}))`;
   const worker = WORKER_FILE.pathname.endsWith('.ts')
     ? new Worker(loadSource, { workerData, eval: true, execArgv: [] })
     : new Worker(WORKER_FILE, { workerData });
-  await once(worker, 'message');
+  await Promise.race([once(worker, 'message'), once(worker, 'exit').then(failOnHalt)]);
+  // Thrown uncaught on purpose: a relay without its database must end, so that it gets restarted.
+  worker.on('exit', (code) => code !== 0 && failOnHalt());
   return worker;
 }
 
@@ -67,6 +74,7 @@ export async function openEmbedded(dataDir: string, notices: Notices, logger: Lo
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     onConnect: (client) => listenForNotices(client, notices),
   });
+  tolerateLostConnections(pool, logger);
   const vacuuming = repeat(
     VACUUM_PAUSE_MS,
     () => vacuum(pool),

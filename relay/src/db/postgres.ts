@@ -1,7 +1,13 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { CONNECTION_WAIT_MS, PLANNER_SETTINGS, type Engine, type Notices } from './database';
+import {
+  CONNECTION_WAIT_MS,
+  PLANNER_SETTINGS,
+  tolerateLostConnections,
+  type Engine,
+  type Notices,
+} from './database';
 import { openSession } from './postgres-session';
 import { createSiteTurn } from './site-turn';
 
@@ -22,10 +28,7 @@ export async function openPostgres(url: string, notices: Notices, logger: Logger
   const session = await openSession(config, notices, logger);
 
   const pool = new pg.Pool({ ...config, max: POOL_SIZE });
-  // Unheard, the error of a connection that the server closed would end the process.
-  const noteLoss = (error: Error): void => logger.debug({ error }, 'pooled connection lost');
-  pool.on('error', noteLoss);
-  pool.on('connect', (client) => client.on('error', noteLoss));
+  tolerateLostConnections(pool, logger);
 
   return {
     pool,

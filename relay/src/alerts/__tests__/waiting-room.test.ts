@@ -11,7 +11,7 @@ const ALERT = makeTestAlert('1');
 function setUp() {
   const notices: Notices = new EventEmitter();
   const read = vi.fn<(deviceKey: number) => Promise<Alert[]>>().mockResolvedValue([]);
-  return { notices, read, room: createWaitingRoom(read, notices) };
+  return { notices, read, room: createWaitingRoom({ read, readWoken: read }, notices) };
 }
 
 beforeEach(() => void vi.useFakeTimers());
