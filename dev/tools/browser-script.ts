@@ -5,7 +5,7 @@ import { fromRoot } from './project';
 const bundles = new Map<string, string>();
 
 /** JavaScript for a page: it calls one export of a module of ours, and evaluates to the result. */
-export function browserScript(path: string, exportName: string, argument: unknown): string {
+export function browserScript(path: string, exportName: string, argument?: unknown): string {
   if (!bundles.has(path)) {
     const options = { bundle: true, minify: true, globalName: 'bundled' };
     bundles.set(

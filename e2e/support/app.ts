@@ -5,7 +5,8 @@ import type { Listening } from '../../dev/tools/listen';
 import type { Settings } from '../../src/lib/settings/settings';
 import { storageEntries, type StoreSeed } from '../../test/app/storage-entries';
 import { serveApp } from './app-server';
-import { PERMISSION_KEYS, recordNotifications, type Notifications } from './notifications';
+import { PERMISSION_KEYS } from './notification-stand-in';
+import { recordNotifications, type Notifications } from './notifications';
 import { watchPage, type PageWatch } from './watch-page';
 
 interface Servers {
