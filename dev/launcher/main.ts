@@ -1,4 +1,3 @@
-import { setInterval } from 'node:timers';
 import { parseArgs } from 'node:util';
 
 import { launch, type Part } from './launch';
