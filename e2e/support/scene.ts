@@ -21,7 +21,9 @@ export interface Scene {
 /** Every scene, named `area/name`. `SCENES=area` or `SCENES=area/part of a name` narrows them. */
 function loadScenes(): Scene[] {
   const [wantedArea = '', wantedName = ''] = (process.env.SCENES ?? '').split('/');
-  const areas = readdirSync(fromRoot('e2e/scenes')).map((file) => basename(file, '.ts'));
+  const areas = readdirSync(fromRoot('e2e/scenes'))
+    .filter((file) => file.endsWith('.ts'))
+    .map((file) => basename(file, '.ts'));
   return areas
     .filter((area) => area.startsWith(wantedArea))
     .flatMap((area) => {

@@ -14,7 +14,7 @@ export const PLACEHOLDERS = {
 };
 
 const BUILDS = fromRoot('.cache/web');
-const SOURCE_FOLDERS = ['src', 'contract/src', 'page-script', 'assets', 'public'];
+const SOURCE_FOLDERS = ['src', 'contract/src', 'page-script', 'assets', 'public', 'plugins'];
 const SOURCE_FILES = ['index.ts', 'app.config.ts', 'metro.config.js', 'package-lock.json'];
 const NOT_SOURCE = /__tests__|\.generated\./;
 
