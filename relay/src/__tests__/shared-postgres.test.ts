@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { DEAL_BOARDS } from '@kkachi/contract/catalogue';
+import { MINUTE_MS } from '@kkachi/contract/limits';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { skipsPostgres, startPostgres, type Postgres } from '../../../test/postgres';
@@ -16,8 +18,8 @@ describe.skipIf(skipsPostgres)('relays that share one PostgreSQL', () => {
   beforeAll(async () => void (postgres = await startPostgres()));
   afterAll(() => postgres.remove());
 
-  async function startTwo(now = Date.now) {
-    const env = { DATABASE_URL: await postgres.createDatabase(), METRICS_PORT: '0' };
+  async function startTwo(now = Date.now, POLL_SECONDS = '0.05') {
+    const env = { DATABASE_URL: await postgres.createDatabase(), METRICS_PORT: '0', POLL_SECONDS };
     const source = new ScriptedSource();
     const relays = await Promise.all([
       startTestRelay(env, { source, now }),
@@ -29,12 +31,12 @@ describe.skipIf(skipsPostgres)('relays that share one PostgreSQL', () => {
 
   it('read a board once for each poll between them', async () => {
     let time = Date.now();
-    const [first, second] = await startTwo(() => time);
+    const [first, second] = await startTwo(() => time, '30');
     const polls = () =>
       [...first.logLines, ...second.logLines].filter((line) => line.includes('page polled')).length;
-    for (let poll = 1; poll <= 10; poll++) {
-      await vi.waitFor(() => expect(polls()).toBe(13 * poll), PATIENTLY);
-      time += 1000;
+    for (let poll = 1; poll <= 5; poll++) {
+      await vi.waitFor(() => expect(polls()).toBe(DEAL_BOARDS.length * poll), PATIENTLY);
+      time += 5 * MINUTE_MS;
     }
   });
 
