@@ -30,7 +30,8 @@ test('offline, Undo returns a bookmark to its place', async ({ app, context, pag
   const top = async (title: string) => (await page.getByText(title).boundingBox())?.y;
   const place = await top('Saved 2');
 
-  await touch.swipe(page.getByText('Saved 2'), { x: -170 });
+  // Not a flick, after which Chromium takes the next tap to mean "stop".
+  await touch.drag(page.getByText('Saved 2'), { x: 20, y: place! });
   await expect.poll(() => top('Saved 3')).toBe(place);
   await expect(page.getByText('Saved 3')).toBeInViewport({ ratio: 1 });
   await touch.tap(page.getByRole('button', { name: 'Undo' }));
