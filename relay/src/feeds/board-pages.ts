@@ -4,6 +4,7 @@ import type { BoardSource, PageOutcome } from '../fetching/board-source';
 import { bodyText, cachePage, parsePage, type Busy, type CachedPage, type FeedReply } from './cached-page';
 import type { FeedTiming } from './feed-timing';
 import type { FirstPageStore, SavedPage } from './first-page-store';
+import { KnownTimes } from './known-times';
 import { PageCache } from './page-cache';
 
 interface BoardPagesOptions {
@@ -20,6 +21,7 @@ const MAX_BYTES = 32 * 1024 * 1024;
 /** The pages of boards: from memory, else from the store, else from the site. They outlive a store that is down. */
 export class BoardPages {
   private readonly cache: PageCache;
+  private readonly times = new KnownTimes();
 
   constructor(private readonly options: BoardPagesOptions) {
     this.cache = new PageCache({ maxBytes: MAX_BYTES, timing: options.timing, now: options.now });
@@ -56,7 +58,7 @@ export class BoardPages {
     const { store, onError } = this.options;
     // The last good posts may be in the store alone, and a failure must not save an empty page over them.
     const saving = page === 1 && (outcome.kind !== 'failed' || (await this.restore([board.id])));
-    const recorded = this.cache.record({ list: board.id, page }, outcome);
+    const recorded = this.cache.record({ list: board.id, page }, await this.withKnownTimes(board, outcome));
     if (saving && recorded.kind === 'ready') {
       const checkedAt = new Date(recorded.checkedAt);
       await store.save({ boardId: board.id, body: bodyText(recorded), checkedAt }).catch(onError);
@@ -64,12 +66,21 @@ export class BoardPages {
     return recorded;
   }
 
+  private async withKnownTimes(board: Board, outcome: PageOutcome): Promise<PageOutcome> {
+    if (outcome.kind !== 'posts') return outcome;
+    // After a restart only the store knows when these posts were first seen.
+    if (!this.first(board.id)) await this.restore([board.id]);
+    return { ...outcome, posts: this.times.sharpen(outcome.posts) };
+  }
+
   private adopt({ boardId, body, checkedAt }: SavedPage): void {
     const { timing } = this.options;
     const key = { list: boardId, page: 1 };
     const known = this.cache.get(key);
     if (!known || known.checkedAt < checkedAt.getTime()) {
-      this.cache.set(key, cachePage(parsePage(body), checkedAt.getTime(), timing, known?.failures));
+      const page = parsePage(body);
+      this.times.learn(page.items);
+      this.cache.set(key, cachePage(page, checkedAt.getTime(), timing, known?.failures));
     } else if (!known.lineup) {
       // The site failed while the store was down too: the failure is the news, but the posts are still wanted.
       const page = cachePage({ ...parsePage(body), failing: known.failing }, known.checkedAt, timing);

@@ -51,11 +51,11 @@ export class PageCache {
   record(key: PageKey, outcome: PageOutcome): CachedPage | Busy {
     if (outcome.kind === 'busy') return outcome;
     const { timing, now } = this.options;
-    const page = pageAfter(outcome, this.get(key), now(), timing);
-    // Some sites answer every page past their last with the last again.
-    const repeated =
-      outcome.kind === 'posts' && page.lineup === this.get({ ...key, page: key.page - 1 })?.lineup;
-    if (repeated) return this.record(key, { kind: 'end' });
+    let page = pageAfter(outcome, this.get(key), now(), timing);
+    if (outcome.kind === 'posts' && this.repeatsPageBefore(key, page)) {
+      // It keeps its lineup, by which the page after it is known for a repeat too.
+      page = { ...pageAfter({ kind: 'end' }, undefined, now(), timing), lineup: page.lineup };
+    }
     this.set(key, page);
     return page;
   }
@@ -70,6 +70,15 @@ export class PageCache {
     const refreshing = this.refreshes.get(name) ?? refresh().finally(() => this.refreshes.delete(name));
     this.refreshes.set(name, refreshing);
     return refreshing;
+  }
+
+  /**
+   * Some sites answer every page past their last with the last again. An old copy proves nothing,
+   * since on a busy board its rows have moved down a whole page by now.
+   */
+  private repeatsPageBefore(key: PageKey, { lineup, checkedAt }: CachedPage): boolean {
+    const before = this.get({ ...key, page: key.page - 1 });
+    return before?.lineup === lineup && checkedAt - before.checkedAt < this.options.timing.freshMs;
   }
 
   private async awaitRefresh(key: PageKey, refresh: Refresh): Promise<FeedReply> {

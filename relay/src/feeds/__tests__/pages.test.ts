@@ -40,6 +40,20 @@ describe('a page', () => {
     expect(await read(feeds.page(HUMOR, 2))).toMatchObject({ items: [], hasMore: false, failing: false });
   });
 
+  it('stays ended on every later page of a site that repeats itself', async () => {
+    const { feeds } = makeWorld();
+    await feeds.page(HUMOR, 1);
+    await feeds.page(HUMOR, 2);
+    expect(await read(feeds.page(HUMOR, 3))).toMatchObject({ items: [], hasMore: false });
+  });
+
+  it('does not end the feed when just a page of new posts has pushed the old rows onto it', async () => {
+    const { feeds } = makeWorld();
+    await feeds.page(HUMOR, 1);
+    await pass(180);
+    expect(await read(feeds.page(HUMOR, 2))).toMatchObject({ numbers: [2, 1], hasMore: true });
+  });
+
   it('is dropped when memory is full', async () => {
     const { feeds, source } = makeWorld();
     const large = (page) => ({ ...listing(), posts: [post(page, { title: 'x'.repeat(2 ** 20) })] });
