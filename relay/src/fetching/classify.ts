@@ -43,7 +43,9 @@ function readRetryAfter(headers: Headers, now: number): number | undefined {
 
 function conditionsOf(headers: Headers): Record<string, string> {
   const etag = headers.get('ETag');
-  const modified = headers.get('Last-Modified');
+  const stamp = headers.get('Last-Modified');
+  // Stamps count whole seconds. A page sent in the second of its change can change again under the same one.
+  const modified = stamp !== headers.get('Date') && stamp;
   return { ...(etag && { 'If-None-Match': etag }), ...(modified && { 'If-Modified-Since': modified }) };
 }
 

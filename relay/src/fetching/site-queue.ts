@@ -11,7 +11,6 @@ interface Job {
   resolve: (outcome: PageOutcome) => void;
   reject: (error: unknown) => void;
   queuedAt: number;
-  attemptsLeft: number;
 }
 
 interface QueueOptions {
@@ -24,7 +23,6 @@ interface QueueOptions {
 
 const BUSY: PageOutcome = { kind: 'busy', retryAfterMs: 5000 };
 const GAVE_WAY = new Error('Gave way to a poll');
-const ATTEMPTS = 3;
 
 /** Asks one site one thing at a time, polls first. */
 export class SiteQueue {
@@ -40,14 +38,7 @@ export class SiteQueue {
     const full = purpose === 'browsing' && this.waiting.browsing.length >= manners.maxWaitingReaders;
     if (this.closed || full) return Promise.resolve(BUSY);
     return new Promise((resolve, reject) => {
-      this.waiting[purpose].push({
-        purpose,
-        visit,
-        resolve,
-        reject,
-        queuedAt: now(),
-        attemptsLeft: ATTEMPTS,
-      });
+      this.waiting[purpose].push({ purpose, visit, resolve, reject, queuedAt: now() });
       this.makeWayForPolls();
       if (!this.working) void this.work();
     });
@@ -92,9 +83,10 @@ export class SiteQueue {
     const timer = setTimeout(() => stop.abort(), this.options.manners.timeoutMs);
     try {
       const outcome = await job.visit(stop.signal);
+      // Being cut off says nothing about the board. The reader tries again until it has waited too long.
       const gaveWay = outcome.kind === 'failed' && stop.signal.reason === GAVE_WAY;
       if (this.closed) job.resolve(BUSY);
-      else if (gaveWay && --job.attemptsLeft > 0) this.waiting.browsing.unshift(job);
+      else if (gaveWay) this.waiting.browsing.unshift(job);
       else job.resolve(outcome);
     } catch (error) {
       job.reject(error);

@@ -8,8 +8,12 @@ import type { PageOutcome } from './board-source';
 /** Several days of deals, so that a title stays whole after its post has left the feed. */
 const REMEMBERED_POSTS = 300;
 
+/** Five minutes by default. An edit past the cut, where the price usually is, shows only in the feed. */
+const RESTS_BETWEEN_READINGS = 5;
+
 interface FeedMemory {
   posts: ListedPost[];
+  expiresAt: number;
   retryAt: number;
 }
 
@@ -29,17 +33,19 @@ export class WholeTitles {
   ): Promise<ListedPost[]> {
     const address = titleFeedAddress(board);
     if (!address) return posts;
-    const memory = this.feeds.get(board.id) ?? { posts: [], retryAt: 0 };
+    const memory = this.feeds.get(board.id) ?? { posts: [], expiresAt: 0, retryAt: 0 };
     this.feeds.set(board.id, memory);
 
     const known = completeTitles(posts, memory.posts);
-    if (!readFeed || memory.retryAt > this.now() || !known.some((post) => post.titleCut)) return known;
+    const isWanted = (memory.expiresAt > this.now() ? known : posts).some((post) => post.titleCut);
+    if (!readFeed || memory.retryAt > this.now() || !isWanted) return known;
 
     const feed = await readFeed(address);
     // A feed that hangs must not hold up every poll of a list that works.
     if (feed.kind === 'failed') memory.retryAt = this.now() + this.restMs;
     if (feed.kind !== 'posts') return known;
 
+    memory.expiresAt = this.now() + RESTS_BETWEEN_READINGS * this.restMs;
     const inFeed = new Set(feed.posts.map((post) => post.id));
     memory.posts = [...feed.posts, ...memory.posts.filter(({ id }) => !inFeed.has(id))].slice(
       0,

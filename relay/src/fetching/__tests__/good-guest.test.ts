@@ -121,6 +121,21 @@ describe('conditional requests', () => {
     });
   });
 
+  it('sees a second change within the second of the first', async () => {
+    const stamp = validators['Last-Modified'];
+    const titles = ['before', 'after'];
+    const site = await startSite({
+      pages(request, response) {
+        if (request.headers['if-modified-since'] === stamp) return response.writeHead(304).end();
+        response
+          .writeHead(200, { 'Last-Modified': stamp, Date: stamp })
+          .end(listFor(request, titles.shift()));
+      },
+    });
+    await site.poll();
+    expect((await site.poll()).posts).toMatchObject([{ title: 'after' }]);
+  });
+
   it('keeps no validator of a page that it could not read', async () => {
     const site = await startSite({ pages: reply(200, validators, 'Closed for repairs') });
     await site.poll();

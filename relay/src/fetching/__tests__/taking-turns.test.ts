@@ -40,14 +40,17 @@ it("cuts off a reader's hanging request for a poll, and asks again afterwards", 
   await until(() => site.asked[0].response.closed);
 });
 
-it('fails a page that had to be cut off three times', async () => {
+it('never blames a board for being cut off by polls, however often', async () => {
   const site = await startSite({ pages: hangForReaders, manners: { ...PATIENT, graceMs: 10 } });
   const reading = browse(site.source);
   for (const asked of [1, 3, 5]) {
     await until(() => site.asked.length === asked);
     expect((await site.poll()).kind).toBe('posts');
   }
-  expect((await reading).cause).toMatch(/too long/);
+  await until(() => site.asked.length === 7);
+  site.time += 60_000;
+  await site.poll();
+  expect((await reading).kind).toBe('busy');
 });
 
 it("lets another process poll while a reader's request hangs", async () => {

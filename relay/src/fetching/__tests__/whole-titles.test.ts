@@ -59,3 +59,12 @@ it('gives the list as it is while the feed fails, and tries the feed again after
   site.time += 60_000;
   expect(await site.posts()).toMatchObject([{ title: 'Anker 65W charger' }]);
 });
+
+it('sees an edit past the cut within five minutes', async () => {
+  const state = { list: { 1: 'Anker 65W...' }, feed: { 1: 'Anker 65W charger' } };
+  const site = await startRuliweb(state);
+  await site.posts();
+  state.feed = { 1: 'Anker 65W charger and cable' };
+  site.time += 5 * 60_000;
+  expect(await site.posts()).toMatchObject([{ title: 'Anker 65W charger and cable' }]);
+});
