@@ -19,8 +19,8 @@ const ADULT_PHRASES = [
   /후방주의|엄빠 ?주의|🔞/,
   /(?<![가-힣])약후(?:방|짤|주의)?(?![가-힣])/,
   /(?<![ㄱ-ㅣ])(?:[ㅇㄱ]?ㅎㅂ(?:ㅈㅇ)?|ㅇㅎㅈㅇ)(?![ㄱ-ㅣ])/,
-  // After a month, 19금 is Friday the 19th.
-  /(?<![\d~]|\d[/.-]|\d월 ?)19금(?!요|토|까지)/,
+  // After a month, 19금 is Friday the 19th. After the virus, 금 begins the next word.
+  /(?<![\d~]|\d[/.-]|\d월 ?|코로나[ -]?)19금(?!요|토|까지)/,
   /^[([]?19[)\]]/,
   // Before a unit, a leading 19 is a quantity.
   /^19 (?!(?:인치|개입?|시간?|분|초|일|년|살|세기?|[만천]?원|[만천억명종매팩봉캔병권장화회])(?:[간에의째차]|까지|부터)?(?![가-힣]))[가-힣]/,
@@ -35,7 +35,7 @@ const NOT_BEFORE_NO = '(?![ :(]{0,2}(?:[x×❌](?![a-z])|無|없|ㄴㄴ|금지|�
 const SPOILER_PHRASES = [
   '(?<![가-힣])(?:약|강|초강|극|결말|엔딩|스토리|반전|\\d화)?스포(?:유)?(?![가-힣])',
   '(?<![가-힣])(?:약|강|결말)?스포(?:있|포함|많|약간)',
-  '(?<!엑)스포주의',
+  '(?<!엑|브이)스포 ?주의',
   // A car has a 스포일러 too, so this one needs a warning beside it or the head of the title to itself.
   '스포일러 ?(?:주의|있음|경고|有)',
   '^스포일러(?:$| ?[-:/]| ?포함)',
@@ -45,6 +45,8 @@ const SPOILER_PHRASES = [
 
 const ENDED_TAG =
   /^(?:(?:핫?딜|판매|행사|일시)? ?(?:품절|종료|마감|매진)(?:됨|되었습니다)?|expired|sold ?out|out of stock)$/;
+/** As in `(품절/재입고)`. */
+const REOPENED_TAG = /^(?:재입고|풀림|재개|부활)$/;
 const ENDED_LEAD = /^(?:품절|종료) ?[-:/[]/;
 
 /** Each tag as its words: `[종료/쿠팡]` is `['종료', '쿠팡']`. */
@@ -52,6 +54,10 @@ function tagsOf(text: string): string[][] {
   return Array.from(text.matchAll(TAG), ([, tag = '']) =>
     tag.split(/[/,|·]/).map((word) => word.replace(/[?!.]/g, '').trim()),
   );
+}
+
+function saysEnded(tag: string[]): boolean {
+  return tag.some((word, index) => ENDED_TAG.test(word) && !REOPENED_TAG.test(tag[index + 1] ?? ''));
 }
 
 export function titleMarks(title: string): TitleMarks {
@@ -63,6 +69,6 @@ export function titleMarks(title: string): TitleMarks {
   return {
     adult: warned || tagged(ADULT_TAG) || says(ADULT_PHRASES),
     spoiler: tagged(SPOILER_TAG) || says(SPOILER_PHRASES),
-    ended: tagged(ENDED_TAG) || ENDED_LEAD.test(text),
+    ended: tags.some(saysEnded) || ENDED_LEAD.test(text),
   };
 }

@@ -3,7 +3,8 @@ import { foldText } from '@kkachi/contract/fold';
 import type { ListedPost } from './listed-post';
 import { CUT_MARK } from './row-to-post';
 
-function continues(whole: string, cut: string): boolean {
+/** False when the title was edited between the two. */
+export function isCutFrom(cut: string, whole: string): boolean {
   // A site can cut in the middle of an entity such as `&amp;`.
   const kept = cut.replace(CUT_MARK, '').replace(/&#?\w*$/, '');
   return foldText(whole).startsWith(foldText(kept));
@@ -14,7 +15,7 @@ export function completeTitles(posts: ListedPost[], feedPosts: ListedPost[]): Li
   const feedById = new Map(feedPosts.map((post) => [post.id, post]));
   return posts.map((post) => {
     const whole = feedById.get(post.id);
-    if (!post.titleCut || !whole || !continues(whole.title, post.title)) return post;
+    if (!post.titleCut || !whole || !isCutFrom(post.title, whole.title)) return post;
     return {
       ...post,
       title: whole.title,

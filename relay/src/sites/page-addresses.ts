@@ -4,7 +4,11 @@ import iconv from 'iconv-lite';
 import { SITE_READERS } from './site-readers';
 
 function percentEncode(text: string, encoding: 'cp949' | 'utf8'): string {
-  return Array.from(iconv.encode(text, encoding), (byte) => {
+  // A form sends a character that its encoding lacks as a reference. Left to iconv, it would become `?`.
+  const encodable = text.replace(/\P{ASCII}/gu, (character) =>
+    iconv.encode(character, encoding).includes('?') ? `&#${character.codePointAt(0)};` : character,
+  );
+  return Array.from(iconv.encode(encodable, encoding), (byte) => {
     const character = String.fromCharCode(byte);
     return /\w/.test(character) ? character : `%${byte.toString(16).toUpperCase().padStart(2, '0')}`;
   }).join('');

@@ -73,7 +73,12 @@ function readDocument(text: string, document: Element, layout: Layout, context: 
   if (posts.filter((post) => GARBLED.test(post.title)).length > posts.length / 2) {
     return failed('the titles are garbled: the page is not in the charset that it or its header names');
   }
-  if (board.alertable && posts.length > FEW_POSTS && rows.every((row) => row.upvotes === undefined)) {
+  if (
+    board.alertable &&
+    !search &&
+    posts.length > FEW_POSTS &&
+    rows.every((row) => row.upvotes === undefined)
+  ) {
     return failed('no row shows its upvotes: a redesign');
   }
   // Pagers are often scripts. A board outlasts any reader, so only short search results are known to end.

@@ -14,6 +14,7 @@ const MAX_LABEL_LENGTH = 60;
 const POST_NO = /^(?:\w{1,40}-)?\d{1,20}$/;
 const PLACEHOLDER_IMAGE = /no_?image|no_?img/i;
 export const CUT_MARK = /(?:\.\.\.|…)$/;
+const CUT_WORD = new RegExp(`[가-힣]+${CUT_MARK.source}`);
 
 function cleanText(text: string | undefined, maxLength: number): string {
   const bounded = collapseSpaces(text ?? '').slice(0, maxLength);
@@ -37,7 +38,8 @@ export function rowToPost(row: Row, board: Board, now: Date, pageAddress: string
   const url = httpsAddress(row.url, pageAddress);
   if (!title || !time || !url || !POST_NO.test(row.postNo)) return null;
 
-  const marks = titleMarks(title);
+  // In a deal's title a last `스포...` is what is left of 스포츠, and no warning.
+  const marks = titleMarks(board.group === 'deal' ? title.replace(CUT_WORD, '') : title);
   const category = cleanText(row.category, MAX_LABEL_LENGTH);
   const categoryMarks = category ? titleMarks(`[${category}]`) : marks;
   const thumbnail = row.thumbnail?.trim() ?? '';

@@ -43,6 +43,12 @@ describe('search addresses', () => {
     expect(searchAddress(findBoard('arca-hotdeal'), '한', 1)).toMatch(/keyword=%ED%95%9C$/);
   });
 
+  it("send a character that the encoding lacks as the site's own form would", () => {
+    expect(searchAddress(findBoard('ppomppu-ppomppu'), 'café🔥', 1)).toMatch(
+      /keyword=caf%26%23233%3B%26%23128293%3B$/,
+    );
+  });
+
   it('keep a query inside its own parameter', () => {
     const query = 'a&id=x#/?+%';
     for (const board of BOARDS.filter(({ searchable }) => searchable)) {

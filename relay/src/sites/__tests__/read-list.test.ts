@@ -75,6 +75,13 @@ describe('a list', () => {
     expect(read(page, { boardId: 'ruliweb-1020' }).posts).toMatchObject([{ title: '콜라', ended: true }]);
   });
 
+  it("takes no mark from a word of a deal's title that the site cut in half", () => {
+    const { posts } = read(
+      list(row({ title: '아디다스 스포...' }), row({ no: 2, title: '(스포) 아트북 결...' })),
+    );
+    expect(posts.map((post) => post.spoiler)).toEqual([false, true]);
+  });
+
   it('has more pages, unless it is a short page of search results', () => {
     expect(read(list(row())).hasMore).toBe(true);
     expect(read(list(row()), { search: true }).hasMore).toBe(false);
@@ -108,6 +115,10 @@ describe('a change that would silence alerts', () => {
 
   it('fails when the upvotes have moved', () => {
     expect(read(fullList().replaceAll('baseList-rec', 'votes'))).toEqual(failure('upvotes'));
+  });
+
+  it('is not looked for in search results, which cause no alerts', () => {
+    expect(read(fullList().replaceAll('baseList-rec', 'votes'), { search: true }).posts).toHaveLength(20);
   });
 });
 
