@@ -21,6 +21,8 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const alertsReplySchema = z.object({ alerts: z.array(alertSchema) });
 
+export const waitSecondsSchema = z.coerce.number().min(0).max(LIMITS.alertWaitSeconds).default(0);
+
 export const ackBodySchema = z.object({ ids: z.array(storableText(200)).max(LIMITS.alertsPerAck) });
 
 export const deviceBodySchema = z.object({ pushToken: storableText(LIMITS.pushTokenLength).nullable() });

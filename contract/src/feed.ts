@@ -43,6 +43,8 @@ export const boardsReplySchema = z.object({ boards: z.array(boardStatusSchema) }
 
 export const dealsReplySchema = z.object({ items: z.array(feedItemSchema) });
 
+export const pageNumberSchema = z.coerce.number().int().min(1).max(LIMITS.feedPage).default(1);
+
 export const searchQuerySchema = storableText(LIMITS.searchQueryMax * 4)
   .trim()
   .normalize('NFC')

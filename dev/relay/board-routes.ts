@@ -1,17 +1,19 @@
 import { BOARDS, findBoard, type Board } from '@kkachi/contract/catalogue';
-import { searchQuerySchema, type BoardStatus, type FeedItem, type FeedPage } from '@kkachi/contract/feed';
+import {
+  pageNumberSchema,
+  searchQuerySchema,
+  type BoardStatus,
+  type FeedItem,
+  type FeedPage,
+} from '@kkachi/contract/feed';
 import { foldText } from '@kkachi/contract/fold';
 import { latestPostId } from '@kkachi/contract/latest-post';
-import { LIMITS } from '@kkachi/contract/limits';
 import { Hono, type Context } from 'hono';
-import { z } from 'zod';
 
 import type { MemoryBoards } from './memory-boards';
 import { refusal, valid } from './refusal';
 
 export const PAGE_SIZE = 20;
-
-const pageSchema = z.coerce.number().int().min(1).max(LIMITS.feedPage).default(1);
 
 function boardOf(c: Context): Board {
   const board = findBoard(c.req.param('boardId') ?? '');
@@ -26,7 +28,7 @@ function boardIdsIn(list: string | undefined): string[] {
 
 export function boardRoutes(boards: MemoryBoards): Hono {
   function pageOf(c: Context, board: Board, items: FeedItem[]): FeedPage {
-    const end = valid(pageSchema, c.req.query('page')) * PAGE_SIZE;
+    const end = valid(pageNumberSchema, c.req.query('page')) * PAGE_SIZE;
     return {
       items: items.slice(end - PAGE_SIZE, end),
       failing: boards.failing.has(board.id),

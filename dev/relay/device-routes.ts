@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import { ackBodySchema, deviceBodySchema, makeTestAlert } from '@kkachi/contract/alert';
+import { ackBodySchema, deviceBodySchema, makeTestAlert, waitSecondsSchema } from '@kkachi/contract/alert';
 import { LIMITS } from '@kkachi/contract/limits';
 import { ruleBodySchema } from '@kkachi/contract/rule';
 import { idSchema } from '@kkachi/contract/text';
 import { Hono, type Context } from 'hono';
-import { z } from 'zod';
 
 import type { MemoryBoards } from './memory-boards';
 import { MemoryDevice } from './memory-device';
 import { refusal, valid, validBody } from './refusal';
 
-const waitSchema = z.coerce.number().min(0).max(LIMITS.alertWaitSeconds).default(0);
-
 function idOf(c: Context, name: 'deviceId' | 'ruleId'): string {
-  return valid(idSchema, c.req.param(name)).toLowerCase();
+  const id = valid(idSchema, c.req.param(name));
+  // A rule's id comes back as the phone wrote it, or rule sync would never find the two equal.
+  return name === 'ruleId' ? id : id.toLowerCase();
 }
 
 function secretOf(c: Context): string {
@@ -66,7 +65,7 @@ export function deviceRoutes(devices: Map<string, MemoryDevice>, boards: MemoryB
     })
     .get('/:deviceId/alerts', async (c) => {
       const device = ownDevice(c);
-      const seconds = valid(waitSchema, c.req.query('wait'));
+      const seconds = valid(waitSecondsSchema, c.req.query('wait'));
       return c.json({ alerts: await device.collect(seconds * 1000, c.req.raw.signal) });
     })
     .post('/:deviceId/alerts/ack', async (c) => {

@@ -37,7 +37,7 @@ export function createMemoryApp(state: MemoryState): Hono<{ Bindings: HttpBindin
   app.post('/emit', async (c) => c.json(emitPost(state, await validBody(emissionSchema, c))));
 
   app.use((c, next) => state.disturbances.intercept(c, next));
-  app.get('/health', (c) => c.json({ status: 'ok' }));
+  app.get('/health', (c) => c.json({ ok: true }));
   app.route('/', boardRoutes(state.boards));
   app.route('/devices', deviceRoutes(state.devices, state.boards));
   app.post('/requests', async (c) => {

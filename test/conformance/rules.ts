@@ -26,6 +26,11 @@ export function describeRules(relay: Subject): void {
   });
   const putNew = (body: unknown): Promise<Reply> => device.call('PUT', `/rules/${randomUUID()}`, body);
 
+  it("gives a rule's id back in the letter case that it was put in", async () => {
+    const id = await device.putRule({}, randomUUID().toUpperCase());
+    expect(await device.rules()).toMatchObject([{ id }]);
+  });
+
   it('saves a rule tidied, replaces it, and removes it, also a second time', async () => {
     const id = await device.putRule({ includeKeywords: [' SSD ', 'ssd', '충전기'], minUpvotes: 0 });
     expect(await device.rules()).toEqual([

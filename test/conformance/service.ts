@@ -5,7 +5,7 @@ import type { Subject } from './subject';
 
 export function describeService(relay: Subject): void {
   it('is healthy', async () => {
-    expect((await callRelay(`${relay.url}/health`)).status).toBe(200);
+    expect(await callRelay(`${relay.url}/health`)).toMatchObject({ status: 200, body: { ok: true } });
   });
 
   it('answers an unknown route with an error that a browser can read', async () => {
