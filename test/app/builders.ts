@@ -83,7 +83,7 @@ export function anAlert(overrides: Partial<AlertEvent> = {}): AlertEvent {
 
 /** The stored alerts of a phone that received these, given newest first. */
 export function aHistory(history: AlertEvent[]): AlertsState {
-  return { history, seen: history.map(({ id, receivedAt }) => [id, Date.parse(receivedAt)]) };
+  return { history, seen: history.map(({ id, receivedAt }) => [id, Date.parse(receivedAt)]), setAside: [] };
 }
 
 export function aPost(overrides: Partial<FeedItem> = {}): FeedItem {

@@ -15,6 +15,10 @@ export const alertEventSchema = alertSchema.extend({
 });
 export type AlertEvent = z.infer<typeof alertEventSchema>;
 
+/** An alert that no rule wanted on arrival. The relay never repeats it, so it waits in case of an Undo. */
+export const setAsideAlertSchema = alertSchema.extend({ receivedAt: z.string() });
+export type SetAsideAlert = z.infer<typeof setAsideAlertSchema>;
+
 export function isTestAlert({ ruleId }: Pick<Alert, 'ruleId'>): boolean {
   return ruleId === TEST_RULE_ID;
 }

@@ -6,8 +6,8 @@ import { dealsApi } from '@/lib/relay/deals';
 import { historyCleared } from '@/lib/store/shared-actions';
 import type { StoredSlice } from '@/lib/store/stored-slice';
 
-import { alertEventSchema, type AlertEvent } from './alert-event';
-import { capHistory, capSeen, type SeenAlert } from './history-limits';
+import { alertEventSchema, setAsideAlertSchema, type AlertEvent, type SetAsideAlert } from './alert-event';
+import { capHistory, capSeen, HISTORY_LIMITS, type SeenAlert } from './history-limits';
 
 // One key in storage: an id saved as seen without its entry would lose the alert for good.
 const stateSchema = z.object({
@@ -15,10 +15,11 @@ const stateSchema = z.object({
   history: z.array(alertEventSchema),
   /** Outlives the history, so that an alert sent again is recognised after Clear history too. */
   seen: z.array(z.tuple([z.string(), z.number()])),
+  setAside: z.array(setAsideAlertSchema).default([]),
 });
 export type AlertsState = z.infer<typeof stateSchema>;
 
-const initialState: AlertsState = { history: [], seen: [] };
+const initialState: AlertsState = { history: [], seen: [], setAside: [] };
 
 /** Searches the plain entries, since drafting a thousand of them would delay a tap. */
 function mark(
@@ -40,11 +41,15 @@ const slice = createSlice({
       state,
       { payload: { entries, now } }: PayloadAction<{ entries: AlertEvent[]; now: number }>,
     ) {
-      const { history, seen } = current(state);
+      const { history, seen, setAside } = current(state);
       return {
+        setAside,
         history: capHistory([...entries, ...history]),
         seen: capSeen([...entries.map(({ id }): SeenAlert => [id, now]), ...seen], now),
       };
+    },
+    alertsSetAside(state, { payload }: PayloadAction<SetAsideAlert[]>) {
+      state.setAside = payload.slice(0, HISTORY_LIMITS.setAside);
     },
     postsAnnounced(state, { payload }: PayloadAction<{ postIds: string[] }>) {
       const postIds = new Set(payload.postIds);
@@ -61,6 +66,7 @@ const slice = createSlice({
       )
       .addCase(historyCleared, (state) => {
         state.history = [];
+        state.setAside = [];
       })
       // A deal usually ends after its alert, and an alert does not carry the site's own adult mark.
       .addMatcher(dealsApi.endpoints.deals.matchFulfilled, (state, { payload }) => {
@@ -72,7 +78,7 @@ const slice = createSlice({
   selectors: { selectAlertHistory: (state) => state.history },
 });
 
-export const { alertsArrived, postsAnnounced, allAlertsRead } = slice.actions;
+export const { alertsArrived, alertsSetAside, postsAnnounced, allAlertsRead } = slice.actions;
 export const { selectAlertHistory } = slice.selectors;
 
 export const selectUnreadAlertCount = createSelector(

@@ -5,7 +5,7 @@ import type { AlertEvent } from './alert-event';
 export type SeenAlert = [id: string, seenAt: number];
 
 /** Together about 1 MB of the 6 MB that Android gives the app's storage. */
-export const HISTORY_LIMITS = { entries: 1000, bytes: 700_000, seenIds: 5000 } as const;
+export const HISTORY_LIMITS = { entries: 1000, bytes: 700_000, seenIds: 5000, setAside: 200 } as const;
 
 const SEEN_LIFETIME_MS = 2 * INBOX_LIFETIME_MS;
 

@@ -1,4 +1,5 @@
 import type { Alert } from '@kkachi/contract/alert';
+import { shallowEqual } from 'react-redux';
 
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { inboxChecked } from '@/lib/push/push-slice';
@@ -10,7 +11,13 @@ import type { RootState } from '@/lib/store/root-reducer';
 
 import { admitAlerts } from './admit-alerts';
 import type { AlertEvent } from './alert-event';
-import { alertsArrived, postsAnnounced, selectAlertHistory, selectSeenAlertIds } from './alerts-slice';
+import {
+  alertsArrived,
+  alertsSetAside,
+  postsAnnounced,
+  selectAlertHistory,
+  selectSeenAlertIds,
+} from './alerts-slice';
 import { composeNotifications, findCovered } from './compose-notifications';
 
 const takeTurn = oneAtATime();
@@ -35,6 +42,8 @@ function showUnannounced(): AppThunk<Promise<void>> {
     // A notification for an entry that is not in storage would be shown again after a restart.
     await persistence.saveNow();
     for (const { notification, postIds } of due) {
+      // The history may have been erased meanwhile.
+      if (selectUnannounced(getState()).length === 0) break;
       await pushChannel.show(notification);
       dispatch(postsAnnounced({ postIds }));
     }
@@ -51,13 +60,16 @@ export function announceAlerts(): AppThunk<Promise<void>> {
 export function receiveAlerts(alerts: Alert[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistence }) => {
     const now = Date.now();
-    const entries = admitAlerts(alerts, {
+    const earlier = getState().alerts.setAside;
+    const { entries, setAside } = admitAlerts(alerts, {
       enabledRules: selectWantedRules(getState()),
       seenIds: selectSeenAlertIds(getState()),
+      setAside: earlier,
       now,
     });
     dispatch(inboxChecked({ now }));
     if (entries.length > 0) dispatch(alertsArrived({ entries, now }));
+    if (!shallowEqual(setAside, earlier)) dispatch(alertsSetAside(setAside));
     // Known alerts too: they may be known only in memory, after a write that storage refused.
     if (alerts.length > 0) await persistence.saveNow();
     await dispatch(announceAlerts());
