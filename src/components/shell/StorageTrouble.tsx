@@ -62,7 +62,7 @@ export function UnreadableStorage(): ReactNode {
             {
               label: t('backup.storage.giveUpConfirm'),
               kind: 'danger',
-              onPress: () => void persistence.openAnyway(() => undefined),
+              onPress: () => void persistence.openAnyway(),
             },
           ]}
           dismiss={{ label: t('common.cancel'), onPress: () => setIsAsking(false) }}

@@ -1,8 +1,8 @@
-import type { RootState } from '@/lib/store/root-reducer';
-import type { UserData } from '@/lib/store/user-data';
 import { settingsSchema } from '@/lib/settings/settings';
+import type { StoredState } from '@/lib/store/stored-slices';
+import type { UserData } from '@/lib/store/user-data';
 
-export function selectUserData(state: RootState): UserData {
+export function selectUserData(state: StoredState): UserData {
   return {
     userBoards: state.boards.items,
     bookmarks: state.bookmarks.items,

@@ -56,5 +56,10 @@ export function useRestore(onRestoredWhole: () => void): Restore {
     setBusyWith(null);
   }
 
-  return { step, busyWith, pickFile, choose, dismiss: () => setStep(null) };
+  function dismiss(): void {
+    // Too late to cancel: closing the dialog would only make it look so.
+    if (!busyWith) setStep(null);
+  }
+
+  return { step, busyWith, pickFile, choose, dismiss };
 }

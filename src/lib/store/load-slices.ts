@@ -4,18 +4,20 @@ import { report } from '@/lib/report';
 
 import { readText } from './rows';
 import { STORAGE_PREFIX } from './stored-slice';
-import { SLICE_NAMES, STORED_SLICES, type SliceName } from './stored-slices';
+import { reduceStored, SLICE_NAMES, STORED_SLICES, type SliceName, type StoredState } from './stored-slices';
 
 export interface LoadedSlices {
-  states: Map<SliceName, object>;
+  /** With defaults for what is absent or unreadable. */
+  states: StoredState;
   /** User data that is there but cannot be read. */
   unreadable: SliceName[];
 }
 
 const envelopeSchema = z.object({ version: z.int(), state: z.unknown() });
 
+/** Leaves out the bookkeeping that redux-persist adds to a slice. */
 export function encodeSlice(name: SliceName, state: object): string {
-  return JSON.stringify({ version: STORED_SLICES[name].version, state });
+  return JSON.stringify({ version: STORED_SLICES[name].version, state: { ...state, _persist: undefined } });
 }
 
 export function decodeSlice(name: SliceName, text: string): object {
@@ -26,17 +28,18 @@ export function decodeSlice(name: SliceName, text: string): object {
 }
 
 export async function loadSlices(): Promise<LoadedSlices> {
-  const loaded: LoadedSlices = { states: new Map(), unreadable: [] };
+  const found: Partial<StoredState> = {};
+  const unreadable: SliceName[] = [];
   await Promise.all(
     SLICE_NAMES.map(async (name) => {
       try {
         const text = await readText(STORAGE_PREFIX + name);
-        if (text !== null) loaded.states.set(name, decodeSlice(name, text));
+        if (text !== null) Object.assign(found, { [name]: decodeSlice(name, text) });
       } catch (error) {
         report(`Could not read stored ${name}`, error);
-        if (STORED_SLICES[name].kind === 'user') loaded.unreadable.push(name);
+        if (STORED_SLICES[name].kind === 'user') unreadable.push(name);
       }
     }),
   );
-  return loaded;
+  return { states: reduceStored(found, { type: 'store/loaded' }), unreadable };
 }

@@ -5,11 +5,19 @@ import { reportAs } from '@/lib/report';
 
 import { loadSlices, type LoadedSlices } from './load-slices';
 import { removeTexts } from './rows';
-import { allDataDeleted } from './shared-actions';
+import { allDataDeleted, userDataReplaced } from './shared-actions';
 import { createSliceWriter } from './slice-writer';
 import { saveSettled, storeOpened, storeUnreadable } from './storage-slice';
 import { STORAGE_PREFIX } from './stored-slice';
-import { SLICE_NAMES, STORED_SLICES, type SliceName, type StoredReducers } from './stored-slices';
+import {
+  reduceStored,
+  SLICE_NAMES,
+  STORED_SLICES,
+  type SliceName,
+  type StoredReducers,
+  type StoredState,
+} from './stored-slices';
+import type { UserData } from './user-data';
 
 /**
  * Keeps the stored slices on the phone. Left alone, redux-persist answers a failed read by writing
@@ -18,16 +26,17 @@ import { SLICE_NAMES, STORED_SLICES, type SliceName, type StoredReducers } from 
  */
 export class Persistence {
   private readonly writer = createSliceWriter();
-  private loaded: LoadedSlices['states'] = new Map();
+  private loaded: StoredState | undefined;
   private persistor: Persistor | undefined;
   private rehydrated: Promise<void> | undefined;
   private isWritable = false;
 
   private readonly storage: Storage = {
-    getItem: async (name: SliceName) => this.loaded.get(name),
-    setItem: async (name: SliceName, { _persist, ...state }: Record<string, unknown>) => {
+    getItem: async (name: SliceName) => this.loaded?.[name],
+    setItem: async (name: SliceName, state: object) => {
       if (!this.isWritable) return;
-      this.writer.stage(name, state);
+      // A copy, because redux-persist hands over the same object each time.
+      this.writer.stage(name, { ...state });
       this.save().catch(reportAs('Could not save'));
     },
     removeItem: (name: SliceName) => removeTexts([STORAGE_PREFIX + name]),
@@ -52,17 +61,31 @@ export class Persistence {
     return true;
   }
 
-  /**
-   * Opens with whatever can be read, after the person has agreed to give up the rest. `refill` runs
-   * before anything else sees the store, so that the gaps never reach the relay.
-   */
-  async openAnyway<Result>(refill: () => Result): Promise<Result> {
+  /** Opens with whatever can be read, after the person has agreed to give up the rest. */
+  async openAnyway(): Promise<void> {
     const { states, unreadable } = await loadSlices();
     await (this.rehydrated ??= this.rehydrate(states));
-    const result = refill();
     for (const name of unreadable) void this.storage.setItem(name, this.getStore().getState()[name]);
     this.getStore().dispatch(storeOpened());
-    return result;
+  }
+
+  /**
+   * Stores the planned data before the screens or the relay can see it, so a refusal rejects with nothing
+   * changed. An unreadable store is planned from what can be read, and opens once the result is stored.
+   */
+  async replaceUserData<Plan extends { data: UserData }>(plan: (states: StoredState) => Plan): Promise<Plan> {
+    const before: LoadedSlices = this.isWritable
+      ? { states: this.getStore().getState(), unreadable: [] }
+      : await loadSlices();
+    const planned = plan(before.states);
+    const action = userDataReplaced(planned.data);
+    await this.writer.replace(before, reduceStored(before.states, action));
+    await (this.rehydrated ??= this.rehydrate(before.states));
+    this.getStore().dispatch(action);
+    this.getStore().dispatch(storeOpened());
+    // An older change may have been queued behind that write.
+    await this.saveNow().catch(reportAs('Could not save'));
+    return planned;
   }
 
   /** Resolves once all user data is in storage, and rejects if storage refuses it. */
@@ -97,11 +120,12 @@ export class Persistence {
     );
   }
 
-  private async rehydrate(states: LoadedSlices['states']): Promise<void> {
+  private async rehydrate(states: StoredState): Promise<void> {
     this.loaded = states;
     await new Promise<void>((resolve) => {
       this.persistor = persistStore(this.getStore(), null, resolve);
     });
+    this.loaded = undefined;
     // Discards redux-persist's rewrite of all that it has just read.
     await this.persistor?.flush();
     this.isWritable = true;

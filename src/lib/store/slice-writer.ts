@@ -1,14 +1,17 @@
+import { oneAtATime } from '@/lib/one-at-a-time';
 import { report, reportAs } from '@/lib/report';
 
-import { encodeSlice } from './load-slices';
+import { encodeSlice, type LoadedSlices } from './load-slices';
 import { removeTexts, writeTexts } from './rows';
 import { STORAGE_PREFIX } from './stored-slice';
-import { SLICE_NAMES, STORED_SLICES, type SliceName } from './stored-slices';
+import { SLICE_NAMES, STORED_SLICES, type SliceName, type StoredState } from './stored-slices';
 
 export interface SliceWriter {
   stage(name: SliceName, state: object): void;
   /** Writes all that is staged. If user data is refused it rejects, and keeps it for the next call. */
   save(): Promise<void>;
+  /** All or nothing: if any of it is refused it rejects, with storage as it was. */
+  replace(before: LoadedSlices, after: StoredState): Promise<void>;
 }
 
 type Staged = [SliceName, object][];
@@ -31,9 +34,24 @@ async function writeMakingRoom(slices: Staged): Promise<void> {
   }
 }
 
+async function writeOrUndo({ states, unreadable }: LoadedSlices, after: StoredState): Promise<void> {
+  const changed = SLICE_NAMES.filter((name) => after[name] !== states[name] && !unreadable.includes(name));
+  try {
+    await writeMakingRoom(changed.map((name) => [name, after[name]]));
+    // Last, because what could not be read cannot be put back.
+    await writeMakingRoom(unreadable.map((name) => [name, after[name]]));
+  } catch (error) {
+    // Only Android writes several keys as one.
+    await writeMakingRoom(changed.map((name) => [name, states[name]])).catch(
+      reportAs('Could not undo a write'),
+    );
+    throw error;
+  }
+}
+
 export function createSliceWriter(): SliceWriter {
   const staged = new Map<SliceName, object>();
-  let lastSave = Promise.resolve();
+  const takeTurn = oneAtATime();
 
   async function writeStaged(): Promise<void> {
     const batch = [...staged];
@@ -46,6 +64,7 @@ export function createSliceWriter(): SliceWriter {
 
   return {
     stage: (name, state) => void staged.set(name, state),
-    save: () => (lastSave = lastSave.then(writeStaged, writeStaged)),
+    save: () => takeTurn(writeStaged),
+    replace: (before, after) => takeTurn(() => writeOrUndo(before, after)),
   };
 }

@@ -1,3 +1,5 @@
+import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
+
 import { storedAlerts } from '@/lib/alerts/alerts-slice';
 import { storedBoards } from '@/lib/boards/boards-slice';
 import { storedBookmarks } from '@/lib/bookmarks/bookmarks-slice';
@@ -26,3 +28,10 @@ export type StoredReducers = { [Name in SliceName]: (typeof STORED_SLICES)[Name]
 export type StoredState = { [Name in SliceName]: ReturnType<StoredReducers[Name]> };
 
 export const SLICE_NAMES = Object.keys(STORED_SLICES) as SliceName[];
+
+/** What an action would make of the stored slices, away from the store. A missing slice starts afresh. */
+export function reduceStored(states: Partial<StoredState>, action: UnknownAction): StoredState {
+  return Object.fromEntries(
+    SLICE_NAMES.map((name) => [name, (STORED_SLICES[name].reducer as Reducer)(states[name], action)]),
+  ) as StoredState;
+}

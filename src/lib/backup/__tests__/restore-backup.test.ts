@@ -1,7 +1,7 @@
 import { BOARDS } from '@kkachi/contract/catalogue';
 import { aBackup } from '@test/app/backup-files';
 import { aBookmark, aRule, numberedId, someBoards } from '@test/app/builders';
-import { phoneStorage } from '@test/app/fake-storage';
+import { asyncStorage, phoneStorage } from '@test/app/fake-storage';
 import { launchStore } from '@test/app/launch-store';
 
 import type { AppStore } from '@/lib/store/create-store';
@@ -122,6 +122,43 @@ it('changes nothing, now or after a restart, when storage has no room for the re
   expect(dataOf(store)).toEqual(before);
   expect(store.getState().storage.isSaveFailing).toBe(false);
   expect(dataOf(await launchStore())).toEqual(before);
+});
+
+it('never shows the screens or the rule sync a result that storage then refuses', async () => {
+  const store = await usedPhone();
+  const ruleIds = new Set([numberedId(50)]);
+  store.subscribe(() => dataOf(store).alertRules.forEach(({ id }) => ruleIds.add(id)));
+  phoneStorage.beforeWrite = () => Promise.reject(new Error('full'));
+
+  await expect(restore(store, 'replace')).rejects.toThrow('full');
+  expect([...ruleIds]).toEqual([numberedId(50)]);
+});
+
+it('takes back the part that storage accepted before it refused the rest, as a browser does', async () => {
+  const store = await usedPhone();
+  const before = dataOf(store);
+  const multiSet = asyncStorage.multiSet;
+  const rowByRow = jest.spyOn(asyncStorage, 'multiSet').mockImplementation(async (rows) => {
+    for (const row of rows) await multiSet([row]);
+  });
+
+  await expect(
+    restore(store, 'replace', { bookmarks: [aBookmark({ title: 'x'.repeat(7_000_000) })] }),
+  ).rejects.toThrow('full');
+  rowByRow.mockRestore();
+  expect(dataOf(await launchStore())).toEqual(before);
+});
+
+it('leaves unreadable storage closed and whole when it refuses the restore too', async () => {
+  const before = dataOf(await usedPhone());
+  phoneStorage.beforeRead = phoneStorage.beforeWrite = () => Promise.reject(new Error('locked'));
+  const store = await launchStore();
+
+  await expect(restore(store, 'replace')).rejects.toThrow('locked');
+  expect(store.getState().storage.status).toBe('unreadable');
+  phoneStorage.beforeRead = phoneStorage.beforeWrite = undefined;
+  await store.persistence.open();
+  expect(dataOf(store)).toEqual(before);
 });
 
 it('mends unreadable storage, which is never open without its rules', async () => {

@@ -80,7 +80,7 @@ describe('a launch', () => {
   it('gives up only what it cannot read, when told to', async () => {
     phoneStorage.rows.set('kkachi:bookmarks', 'garbage');
     const store = await launchStore({ settings: { theme: 'dark' } });
-    await store.persistence.openAnyway(() => undefined);
+    await store.persistence.openAnyway();
     await store.persistence.saveNow();
     expect((await launchStore()).getState()).toMatchObject({
       storage: { status: 'open' },
