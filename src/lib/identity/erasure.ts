@@ -1,7 +1,6 @@
 import { pushChannel } from '@/lib/push/wiring';
 import { deleteDevice, failedWith } from '@/lib/relay/devices';
 import { report, reportAs } from '@/lib/report';
-import type { AppThunk } from '@/lib/store/create-store';
 
 import { confirmErasure, listAwaitingErasure, retireIdentity, type Identity } from './identity';
 
@@ -9,11 +8,9 @@ import { confirmErasure, listAwaitingErasure, retireIdentity, type Identity } fr
  * The first step of Delete all data. It needs no network: the next rule sync tells the relay. It
  * rejects, having changed nothing, when the phone cannot record the erasure.
  */
-export function forgetThisDevice(): AppThunk<Promise<void>> {
-  return async () => {
-    await retireIdentity();
-    pushChannel.dismissAll().catch(reportAs('Could not clear notifications'));
-  };
+export async function forgetThisDevice(): Promise<void> {
+  await retireIdentity();
+  pushChannel.dismissAll().catch(reportAs('Could not clear notifications'));
 }
 
 async function erase(identity: Identity): Promise<void> {

@@ -19,6 +19,8 @@ export function createInboxChannel(notifier: Notifier): PushChannel {
     return takeTurn(async () => {
       const identity = await getIdentity();
       const alerts = await fetchAlerts(identity, waitSeconds, signal);
+      // All data may have been deleted while the reply was on its way.
+      if ((await getIdentity()).deviceId !== identity.deviceId) return;
       await receive(alerts);
       await acknowledgeAlerts(identity, alerts);
     });

@@ -66,7 +66,7 @@ test('an erasure made offline, twice, survives a restart, and the old secret goe
   const phone = await registeredPhone();
   const reconnect = relay.disturb({ kind: 'drop' });
   for (let time = 0; time < 2; time++) {
-    await phone.dispatch(forgetThisDevice());
+    await forgetThisDevice();
     phone.dispatch(allDataDeleted());
     expect(await phone.dispatch(syncRules())).toBe(false);
   }
@@ -85,6 +85,6 @@ test('an erasure that the phone cannot record is refused, and changes nothing', 
   const phone = await registeredPhone();
   keychain.refusesWrites = true;
 
-  await expect(phone.dispatch(forgetThisDevice())).rejects.toThrow();
+  await expect(forgetThisDevice()).rejects.toThrow();
   expect((await getIdentity()).deviceId).toBe(phone.deviceId);
 });
