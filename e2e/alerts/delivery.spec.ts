@@ -91,7 +91,7 @@ for (const path of ['/settings', '/catalogue']) {
   test(`a summary tapped at ${path} leads to the history`, async ({ app, page, relay }) => {
     relay.fill('ppomppu-ppomppu', 12, (index) => ({ title: `charger ${index}` }));
     await app.open(path, { state: oneRule });
-    await expect.poll(() => app.notifications.shown).toMatchObject([{ title: '12 deals met your alerts' }]);
+    await expect.poll(() => app.notifications.shown).toMatchObject([{ title: '12 deals met your rules' }]);
     await app.notifications.tap();
 
     await expect(page.getByRole('tab', { name: 'Alerts, 12 unread', includeHidden: true })).toHaveAttribute(

@@ -51,10 +51,10 @@ test('a bad rule is refused with each reason, and saved once mended, with no Ent
 test('a 21st rule is refused with the reason', async ({ app, page }) => {
   await app.open('/alerts', { state: { rules: { items: manyRules(20) } } });
   await button(page, 'New alert').tap();
-  await expect(page.getByRole('dialog')).toContainText('You can have at most 20 alerts');
+  await expect(page.getByRole('dialog')).toContainText('You can have at most 20 alert rules');
 
   await app.reopen('/rule/new?like=charger');
-  await expect(page.getByText('You can have at most 20 alerts')).toBeVisible();
+  await expect(page.getByText('You can have at most 20 alert rules')).toBeVisible();
   await expect(button(page, 'Save alert')).toBeDisabled();
 });
 

@@ -24,7 +24,7 @@ for (const way of ['a swipe', 'the editor']) {
     await app.open('/alerts', { state });
     await page.getByText('Last checked just now').waitFor();
     if (way === 'a swipe') await touch.swipe(button(page, /^충전기/), { x: -150 });
-    else for (const name of [/^충전기/, 'Delete alert']) await button(page, name).tap();
+    else for (const name of [/^충전기/, 'Delete rule']) await button(page, name).tap();
     await expect(page.getByRole('switch')).toHaveCount(1);
 
     await button(page, 'Undo').tap();
@@ -66,4 +66,16 @@ test('a rule says which of its sources is failing', async ({ app, page, relay })
 
   await expect(button(page, /^Any deal/)).toContainText('Unavailable for now: ZOD');
   await expect(button(page, /^충전기/)).not.toContainText('Unavailable');
+});
+
+test('a tapped notification closes the sheet that would cover its post', async ({ app, page, relay }) => {
+  relay.emit({ title: '충전기', upvotes: 40 });
+  await app.open('/alerts', { state });
+  await expect.poll(() => app.notifications.shown).toHaveLength(1);
+  await button(page, 'Details').tap();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+  await app.notifications.tap();
+
+  await expect(page.getByRole('heading', { name: '충전기' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -116,7 +116,7 @@ test('restoring twenty rules that each meet a post makes one summary', async () 
   await untilHeld();
   app.dispatch(userDataReplaced({ alertRules, userBoards: [], bookmarks: [], settings: DEFAULT_SETTINGS }));
 
-  await until(() => expect(tray.buzzes).toMatchObject([{ title: '20 deals met your alerts' }]));
+  await until(() => expect(tray.buzzes).toMatchObject([{ title: '20 deals met your rules' }]));
   expect(new Set(syncStatesIn(app))).toEqual(new Set(['synced']));
 });
 
@@ -127,7 +127,7 @@ test.each([true, false])(
     await untilHeld();
     app.dispatch(ruleChanged({ id: aRule().id, enabled }));
     await until(() => expect(syncStatesIn(app)).toEqual(['synced']));
-    await app.dispatch(forgetThisDevice());
+    await forgetThisDevice();
     app.dispatch(allDataDeleted());
 
     await until(() => expect(relay.devices()).toEqual([]));

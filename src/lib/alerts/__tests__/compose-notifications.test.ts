@@ -45,11 +45,11 @@ describe.each([
     compose(entries, { ...settings, spoilerFilter }).map(({ title, body }) => `${title}|${body}`);
 
   test('stays off the lock screen, alone or in a summary', () => {
-    expect(lockScreen([spoiler])).toEqual(['A deal met your alert|Title hidden by the spoiler filter']);
-    expect(lockScreen([spoiler, spoiler, spoiler, { title: 'SSD' }])).toEqual([
-      '4 deals met your alerts|SSD',
+    expect(lockScreen([spoiler])).toEqual([
+      'A deal met one of your rules|Title hidden by the spoiler filter',
     ]);
-    expect(lockScreen(Array(4).fill(spoiler))).toEqual(['4 deals met your alerts|Open Kkachi to see them.']);
+    expect(lockScreen([spoiler, spoiler, spoiler, { title: 'SSD' }])).toEqual(['4 deals met your rules|SSD']);
+    expect(lockScreen(Array(4).fill(spoiler))).toEqual(['4 deals met your rules|Open Kkachi to see them.']);
   });
 
   test('shows once the filter is off', () => {

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@kkachi/contract/limits';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { aRule, numberedId } from '@test/app/builders';
 import { connectRelay } from '@test/app/connect-relay';
 import { tray } from '@test/app/fake-notifications';
@@ -5,11 +7,12 @@ import { launchStore } from '@test/app/launch-store';
 import { titlesIn, until } from '@test/app/running-app';
 import type { StoreSeed } from '@test/app/storage-entries';
 
-import { ruleChanged, ruleRemoved } from '@/lib/rules/rules-slice';
+import { ruleAdded, ruleChanged, ruleRemoved } from '@/lib/rules/rules-slice';
 import { settingsChanged } from '@/lib/settings/settings-slice';
 import { historyCleared } from '@/lib/store/shared-actions';
 
 import { checkForAlerts, sendTestAlert } from '../check-for-alerts';
+import { receiveAlerts } from '../receive-alerts';
 
 const relay = connectRelay();
 const { id } = aRule();
@@ -64,7 +67,7 @@ test.each([
 
   expect(titlesIn(phone)).toEqual(Array.from({ length: posts }, (_, index) => `Post ${index + 1}`));
   expect(tray.buzzes).toHaveLength(buzzes);
-  expect(tray.buzzes[0]!.title === `${posts} deals met your alerts`).toBe(buzzes === 1);
+  expect(tray.buzzes[0]!.title === `${posts} deals met your rules`).toBe(buzzes === 1);
 });
 
 test('switching a rule off and on, or editing it, repeats nothing', async () => {
@@ -99,6 +102,52 @@ test.each([
 
   expect([titlesIn(phone), tray.buzzes, relay.devices()[0]!.alerts]).toEqual([[], [], []]);
   expect(relay.rules().filter((rule) => rule.id === id)).toHaveLength(kept);
+});
+
+describe('an alert that was in the inbox when its rule stopped wanting it', () => {
+  async function droppedBy(action: UnknownAction) {
+    const phone = await phoneWith([aRule(), aRule({ id: numberedId(2), includeKeywords: ['ssd'] })]);
+    relay.emit({ title: '중고 charger' });
+    phone.dispatch(action);
+    await phone.check();
+    expect([titlesIn(phone), relay.devices()[0]!.alerts]).toEqual([[], []]);
+    return launchStore();
+  }
+
+  test.each([
+    ['switched on again', ruleChanged({ id, enabled: false }), ruleChanged({ id, enabled: true })],
+    ['brought back by Undo', ruleRemoved({ id }), ruleAdded(aRule())],
+    [
+      'rid of the exclusion',
+      ruleChanged({ id, excludeKeywords: ['중고'] }),
+      ruleChanged({ id, excludeKeywords: [] }),
+    ],
+  ])('arrives once when the rule is %s', async (_, action, undo) => {
+    const phone = await droppedBy(action);
+    phone.dispatch(undo);
+    await phone.dispatch(checkForAlerts());
+    await phone.dispatch(checkForAlerts());
+
+    expect([titlesIn(phone), tray.buzzes.length]).toEqual([['중고 charger'], 1]);
+  });
+
+  test('stays away when the rule comes back with other keywords', async () => {
+    const phone = await droppedBy(ruleRemoved({ id }));
+    phone.dispatch(ruleAdded(aRule({ includeKeywords: ['monitor'] })));
+    await phone.dispatch(checkForAlerts());
+
+    expect(titlesIn(phone)).toEqual([]);
+  });
+
+  test('is forgotten after a day', async () => {
+    const phone = await droppedBy(ruleRemoved({ id }));
+    phone.dispatch(ruleAdded(aRule()));
+    const tomorrow = Date.now() + DAY_MS;
+    jest.spyOn(Date, 'now').mockReturnValueOnce(tomorrow);
+    await phone.dispatch(receiveAlerts([]));
+
+    expect(phone.getState().alerts).toMatchObject({ history: [], setAside: [] });
+  });
 });
 
 test.each([

@@ -45,3 +45,9 @@ it("names a site in the reader's language", async () => {
   await i18n.changeLanguage('ko');
   expect(siteLabel('ppomppu')).toBe('뽐뿌');
 });
+
+it("never says relay to a reader, who knows it as Kkachi's server", () => {
+  expect(JSON.stringify([stringsIn('en'), stringsIn('ko')])).not.toMatch(
+    /\brelay\b|(?<!’s )server|(?<!까치 )서버/,
+  );
+});

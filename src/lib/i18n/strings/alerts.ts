@@ -65,8 +65,8 @@ export const en = {
   },
   channel: { loud: 'Deal alerts', silent: 'Quiet hours and ended deals' },
   notification: {
-    hiddenTitle: 'A deal met your alert',
-    summary: '{{total, number}} deals met your alerts',
+    hiddenTitle: 'A deal met one of your rules',
+    summary: '{{total, number}} deals met your rules',
     summaryHidden: 'Open Kkachi to see them.',
   },
 } as const;
@@ -75,7 +75,7 @@ export const ko: Translation<typeof en> = {
   tagline: '조건에 맞는 핫딜을 알려 드려요',
   lastChecked: '{{when}} 확인',
   neverChecked: '아직 확인 전이에요',
-  tiles: { active: '켜진 알림', today: '오늘', unread: '안 읽음' },
+  tiles: { active: '켜진 조건', today: '오늘', unread: '안 읽음' },
   empty: {
     title: '아직 알림이 없어요',
     message: '찾는 물건이나 추천 수를 정해 두면 까치가 대신 게시판을 지켜볼게요.',
@@ -88,7 +88,7 @@ export const ko: Translation<typeof en> = {
     emptyTitle: '아직 받은 알림이 없어요',
     emptyMessage: '조건에 맞는 핫딜이 여기에 쌓여요.',
     unread: '안 읽음',
-    deletedRule: '삭제한 알림',
+    deletedRule: '삭제한 조건',
     options: '이런 알림 줄이기: {{title}}',
     reveal: '보기',
   },
@@ -116,7 +116,7 @@ export const ko: Translation<typeof en> = {
     brief: '까치를 닫아 두면 Android는 15분 이상, iPhone은 몇 시간씩 알림이 늦을 수 있어요.',
     more: '자세히',
     open: '까치를 열어 두었을 때',
-    openDetail: '새 핫딜이 올라오고 1분쯤 안에 와요.',
+    openDetail: '새 핫딜이 올라오면 약 1분 안에 와요.',
     android: 'Android에서 닫았을 때',
     androidDetail:
       '빨라야 15분마다 확인하고, 절전 중에는 몇 시간이 걸려요. 강제 종료하면 다시 열 때까지 오지 않아요.',

@@ -52,7 +52,7 @@ export const en = {
   storage: {
     unreadable: "Can't read your saved data",
     unreadableMessage:
-      'Nothing has been overwritten, and your alert rules are still on the relay. Try again, or restore a backup.',
+      'Nothing has been overwritten, and your alert rules are still on Kkachi’s server. Try again, or restore a backup.',
     stillUnreadable: 'It still cannot be read',
     slow: 'Still opening your data',
     slowMessage:
@@ -118,14 +118,14 @@ export const ko: Translation<typeof en> = {
     intro: '다음 항목은 빠졌어요.',
     unknownBoards: '목록에 없는 게시판',
     boardsOverLimit: '최대 {{limit}}개를 넘는 게시판',
-    unusableRules: '게시판이나 조건이 없는 알림',
+    unusableRules: '게시판이 없거나 내용이 빈 알림 조건',
     rulesOverLimit: '최대 {{limit}}개를 넘는 알림 조건',
     keywordsOverLimit: '최대 {{limit}}개를 넘는 스포일러 키워드',
   },
   storage: {
     unreadable: '저장된 데이터를 읽지 못했어요',
     unreadableMessage:
-      '덮어쓴 것은 없고, 알림 조건도 서버에 그대로 있어요. 다시 시도하거나 백업을 복원해 주세요.',
+      '덮어쓴 것은 없고, 알림 조건도 까치 서버에 그대로 있어요. 다시 시도하거나 백업을 복원해 주세요.',
     stillUnreadable: '여전히 읽을 수 없어요',
     slow: '데이터를 여는 중이에요',
     slowMessage: '휴대폰 저장소의 응답이 느려요. 덮어쓴 것은 없으니 기다리거나 다시 시도해 주세요.',

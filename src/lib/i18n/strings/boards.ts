@@ -60,7 +60,7 @@ export const en = {
     reasons: {
       offline: 'Check your connection, then send it again.',
       busy: 'Too many requests just now. Try again in a moment.',
-      broken: 'Our server has a problem. Try again later.',
+      broken: 'Kkachi’s server has a problem. Try again later.',
     },
     sent: {
       title: 'Request sent',
@@ -124,7 +124,7 @@ export const ko: Translation<typeof en> = {
     reasons: {
       offline: '인터넷 연결을 확인하고 다시 보내 주세요.',
       busy: '지금은 요청이 많아요. 잠시 후 다시 보내 주세요.',
-      broken: '서버에 문제가 있어요. 나중에 다시 보내 주세요.',
+      broken: '까치 서버에 문제가 있어요. 나중에 다시 보내 주세요.',
     },
     sent: {
       title: '요청을 보냈어요',

@@ -49,10 +49,10 @@ export const en = {
   },
   deleteAll: {
     label: 'Delete all data',
-    hint: 'From this phone and from the relay',
+    hint: 'From this phone and Kkachi’s server',
     question: 'Delete all data?',
     message:
-      'Your boards, bookmarks, alert rules, history and settings are erased from this phone, and the relay forgets it as soon as it can be reached. Only a backup can bring them back.',
+      'Your boards, bookmarks, alert rules, history and settings are erased from this phone, and Kkachi’s server forgets this phone as soon as it can be reached. Only a backup can bring them back.',
     confirm: 'Delete everything',
     done: 'All data deleted',
     failed: 'Could not delete everything. Try again.',
@@ -63,7 +63,7 @@ export const en = {
     mark: 'A magpie',
     tagline: 'The magpie that brings good news',
     version: 'Version {{version}}',
-    relayKnows: 'What the relay knows',
+    relayKnows: 'What Kkachi’s server knows',
     id: {
       label: 'A random id',
       hint: 'With a random token and the hash of a secret, all made on this phone',
@@ -102,12 +102,12 @@ export const ko: Translation<typeof en> = {
     keywords: '스포일러 키워드',
     keywordsHint: '제목에 이 단어가 있는 글도 숨겨요',
   },
-  adult: { label: '성인 콘텐츠 필터', hint: '성인 글은 알림도 보내지 않아요' },
+  adult: { label: '성인 필터', hint: '성인 글은 알림도 보내지 않아요' },
   notifications: {
     label: '알림 권한',
     allowed: '허용됨',
     off: '꺼짐',
-    offHint: '알림이 내역에만 쌓여요',
+    offHint: '받은 알림에만 쌓여요',
   },
   quietHours: {
     label: '방해 금지 시간',
@@ -117,19 +117,19 @@ export const ko: Translation<typeof en> = {
   },
   clearHistory: {
     label: '기록 지우기',
-    hint: '받은 알림, 읽음 표시, 임시 저장된 글',
+    hint: '받은 알림, 읽음 표시, 글 목록 캐시',
     question: '기록을 지울까요?',
     message:
-      '받은 알림, 읽은 글 표시, 임시 저장된 글 목록을 지워요. 게시판, 북마크, 알림 조건, 설정은 그대로 남아요.',
+      '받은 알림, 읽은 글 표시, 글 목록 캐시를 지워요. 게시판, 북마크, 알림 조건, 설정은 그대로 남아요.',
     confirm: '지우기',
     done: '기록을 지웠어요',
   },
   deleteAll: {
     label: '모든 데이터 삭제',
-    hint: '이 휴대폰과 알림 서버에서 삭제해요',
+    hint: '이 휴대폰과 까치 서버에서 삭제해요',
     question: '모든 데이터를 삭제할까요?',
     message:
-      '게시판, 북마크, 알림 조건, 기록, 설정을 이 휴대폰에서 삭제하고, 알림 서버에서도 연결되는 대로 삭제해요. 백업이 없으면 되돌릴 수 없어요.',
+      '게시판, 북마크, 알림 조건, 기록, 설정을 이 휴대폰에서 삭제하고, 까치 서버에서도 연결되는 대로 삭제해요. 백업이 없으면 되돌릴 수 없어요.',
     confirm: '모두 삭제',
     done: '모든 데이터를 삭제했어요',
     failed: '모두 삭제하지 못했어요. 다시 시도해 주세요.',
@@ -140,7 +140,7 @@ export const ko: Translation<typeof en> = {
     mark: '까치 그림',
     tagline: '반가운 소식을 물어다 드려요',
     version: '버전 {{version}}',
-    relayKnows: '알림 서버가 아는 것',
+    relayKnows: '까치 서버가 아는 것',
     id: { label: '무작위 ID', hint: '이 휴대폰에서 만든 무작위 토큰, 비밀 값의 해시도 함께 보관해요' },
     rules: { label: '켜 둔 알림 조건', hint: '성인 필터 설정과 조건에 맞은 알림도 함께 보관해요' },
     requests: { label: '요청한 커뮤니티', hint: '이름과 주소만 남고, 누가 요청했는지는 남지 않아요' },
