@@ -1,5 +1,6 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 export type Unsubscribe = () => void;
 
@@ -14,8 +15,12 @@ export function onForegroundChange(listener: (isInFront: boolean) => void): Unsu
 
 /** A hint that the relay may be reachable again; only a call can tell. */
 export function onReconnect(listener: () => void): Unsubscribe {
-  const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
+  let known: NetworkState | undefined;
+  const subscription = addNetworkStateListener((state) => {
+    // Android reports the same state again whenever the signal's strength or speed changes.
+    const isNews = !shallowEqual(state, known);
+    known = state;
+    if (isNews && state.isConnected) listener();
   });
   return () => subscription.remove();
 }

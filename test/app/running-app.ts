@@ -35,7 +35,8 @@ afterEach(() => Promise.all(quits.splice(0).map((quit) => quit())));
 export const system = {
   leaveApp: () => stateListeners.forEach((listener) => listener('background')),
   resumeApp: () => stateListeners.forEach((listener) => listener('active')),
-  reconnect: () => networkListeners.forEach((listener) => listener({ isConnected: true })),
+  reportNetwork: (state: Network.NetworkState) => networkListeners.forEach((listener) => listener(state)),
+  reconnect: () => [false, true].forEach((isConnected) => system.reportNetwork({ isConnected })),
 };
 
 /** Launches the app's store and alert session, without screens. */
