@@ -22,6 +22,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+// The app loads its fonts before any screen. Otherwise each icon loads its own, and redraws outside `act`.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-file-system', () => jest.requireActual('./fake-file-system').fileSystem);
 jest.mock('expo-document-picker', () => jest.requireActual('./fake-file-system').documentPicker);
 jest.mock('expo-sharing', () => jest.requireActual('./fake-file-system').sharing);
