@@ -36,7 +36,8 @@ export function Dialog({ title, message, choices = [], dismiss, children }: Dial
         contentContainerStyle={styles.centre}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={[styles.panel, { marginTop: top, marginBottom: bottom }]}>
+        {/* It takes a browser's focus, which would otherwise land on the first choice, however destructive. */}
+        <View tabIndex={-1} style={[styles.panel, { marginTop: top, marginBottom: bottom }]}>
           <AppText role="heading" aria-level={2} size="title" weight="bold">
             {title}
           </AppText>
@@ -74,6 +75,8 @@ const useStyles = themedStyles(({ colors, space, crowded }) => ({
     paddingBottom: space.large,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.card,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   choices: { gap: space.small, marginTop: space.medium },
 }));

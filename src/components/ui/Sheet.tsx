@@ -5,14 +5,16 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
+import { FocusTrap } from './FocusTrap';
 import { IconButton } from './IconButton';
 import { useAndroidBack } from './use-android-back';
 import { useContentStyle } from './use-content-style';
@@ -37,12 +39,21 @@ export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }
   const isPresented = useRef(false);
 
   useEffect(() => {
+    // A phone's keyboard would cover the sheet.
+    if (isOpen) Keyboard.dismiss();
     if (isOpen) modal.current?.present();
     else if (isPresented.current) modal.current?.dismiss();
     isPresented.current = isOpen;
   }, [isOpen]);
 
   useAndroidBack(isOpen, onClose);
+
+  // A tapped notification or a link opens its screen under the sheet.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   function handleDismiss(): void {
     if (!isPresented.current) return;
@@ -64,26 +75,28 @@ export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[content, styles.body]}
-        >
-          <View style={styles.heading}>
-            <AppText role="heading" aria-level={2} size="title" weight="bold" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={closeLabel} onPress={() => onClose()} style={styles.close} />
+        <FocusTrap onEscape={onClose}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[content, styles.body]}
+          >
+            <View style={styles.heading}>
+              <AppText role="heading" aria-level={2} size="title" weight="bold" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={closeLabel} onPress={() => onClose()} style={styles.close} />
+            </View>
+            {subtitle !== undefined && (
+              <AppText size="label" color="muted" style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+            )}
+            {children}
           </View>
-          {subtitle !== undefined && (
-            <AppText size="label" color="muted" style={styles.subtitle}>
-              {subtitle}
-            </AppText>
-          )}
-          {children}
-        </View>
+        </FocusTrap>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

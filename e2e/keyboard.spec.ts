@@ -1,0 +1,40 @@
+import { button } from './alerts/steps';
+import { CHARGERS } from './scenes/alert-samples';
+import { expect, test } from './support/fixtures';
+
+const state = { rules: { items: [CHARGERS] } };
+
+test('a sheet holds the focus, closes on Escape and gives the focus back', async ({ app, page }) => {
+  await app.open('/alerts', { state });
+  await button(page, 'Details').press('Enter');
+  await expect(button(page, /^Close$/)).toBeInViewport();
+  for (const key of ['Tab', 'Tab', 'Shift+Tab']) {
+    await page.keyboard.press(key);
+    await expect(button(page, /^Close$/)).toBeFocused();
+  }
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, 'Details')).toBeFocused();
+});
+
+test('Enter pressed twice on Delete all data deletes nothing', async ({ app, page }) => {
+  await app.open('/settings', { state });
+  await button(page, 'Delete all data').press('Enter');
+  await page.getByRole('dialog').locator(':focus').waitFor();
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+
+  await expect(button(page, 'Delete everything')).toBeFocused();
+});
+
+test('Space works a switch and a radio button', async ({ app, page }) => {
+  await app.open('/settings');
+  for (const control of [
+    page.getByRole('switch', { name: 'Quiet hours' }),
+    page.getByRole('radio', { name: 'Dark' }),
+  ]) {
+    await control.press('Space');
+    await expect(control).toBeChecked();
+  }
+});
