@@ -6,7 +6,9 @@ import { SITE_READERS } from './site-readers';
 function percentEncode(text: string, encoding: 'cp949' | 'utf8'): string {
   // A form sends a character that its encoding lacks as a reference. Left to iconv, it would become `?`.
   const encodable = text.replace(/\P{ASCII}/gu, (character) =>
-    iconv.encode(character, encoding).includes('?') ? `&#${character.codePointAt(0)};` : character,
+    iconv.decode(iconv.encode(character, encoding), encoding).includes('?')
+      ? `&#${character.codePointAt(0)};`
+      : character,
   );
   return Array.from(iconv.encode(encodable, encoding), (byte) => {
     const character = String.fromCharCode(byte);

@@ -69,7 +69,10 @@ function readDocument(text: string, document: Element, layout: Layout, context: 
     if (!has(document, layout.frame) && !(search && NO_RESULTS.test(text))) return notAList(text);
     if (!search && page === 1) return failed('the list has no posts: a wall or a redesign');
   }
-  // Reading on with garbled titles, or every count at 0, would silence alerts while the board looked well.
+  // Reading on after any of these would silence alerts while the board looked well.
+  if (rows.length > FEW_POSTS && listed.length < rows.length / 2) {
+    return failed(`only ${listed.length} of ${rows.length} rows have a title and a time: a redesign`);
+  }
   if (posts.filter((post) => GARBLED.test(post.title)).length > posts.length / 2) {
     return failed('the titles are garbled: the page is not in the charset that it or its header names');
   }

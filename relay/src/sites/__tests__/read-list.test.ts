@@ -113,6 +113,11 @@ describe('a change that would silence alerts', () => {
     expect(read(page)).toEqual(failure('charset'));
   });
 
+  it("fails when today's times are worded anew, so that only a few old rows can be read", () => {
+    const rows = Array.from({ length: 20 }, (_, no) => row({ no, time: no < 15 ? '저녁 9시' : '26/07/03' }));
+    expect(read(list(...rows))).toEqual(failure('only 5 of 20 rows'));
+  });
+
   it('fails when the upvotes have moved', () => {
     expect(read(fullList().replaceAll('baseList-rec', 'votes'))).toEqual(failure('upvotes'));
   });
