@@ -1,6 +1,9 @@
+import { createRequire } from 'node:module';
+
 import { defineConfig } from 'vitest/config';
 
-import './plugins/generate-sources.js';
+// An import would be bundled into this file, where it cannot find esbuild.
+createRequire(import.meta.url)('./plugins/generate-sources.js');
 
 // Everything that runs in Node. The app's own tests need React Native, so Jest runs those.
 export default defineConfig({
