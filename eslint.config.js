@@ -36,6 +36,10 @@ const APP_SYNTAX = [
     selector: 'Property[key.name="notation"][value.value="compact"]',
     message: 'Hermes has no compact numbers on iOS.',
   },
+  {
+    selector: String.raw`JSXElement:not([openingElement.name.name=/^(AppText|TextSpan)$/]) > :matches(JSXText[value=/\S/], JSXExpressionContainer[expression.type="Literal"])`,
+    message: 'A browser draws loose text, even a space, but on a phone it is an error. Use AppText.',
+  },
 ];
 
 const COLOUR = String.raw`/^(#[\da-f]{3,8}$|(rgb|hsl|hwb)a?\()/i`;

@@ -30,6 +30,8 @@ it.each([
   "import { getExpoPushTokenAsync } from 'expo-notifications';",
   "import * as Notifications from 'expo-notifications';",
   "import { Ionicons } from '@expo/vector-icons';",
+  "<View>{' '}</View>;",
+  '<Card>Deals</Card>;',
   "new Intl.RelativeTimeFormat('ko');",
   "count.toLocaleString('ko', { notation: 'compact' });",
 ])('no part of the app may write %s', async (code) => {

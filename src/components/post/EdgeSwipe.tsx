@@ -51,7 +51,6 @@ export function EdgeSwipe({ header, footer, children }: EdgeSwipeProps): ReactNo
   return (
     // iOS's web view makes room for the keyboard by itself.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.clip}>
-      {' '}
       <Animated.View style={[styles.screen, slide]}>
         {header}
         <View style={styles.body}>
