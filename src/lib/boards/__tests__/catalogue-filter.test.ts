@@ -16,6 +16,13 @@ it.each(['뽐뿌', 'ppomppu', ' ＰＰＯＭ ', '뽐뿌'.normalize('NFD'), '뽐�
   },
 );
 
+it.each(['ㄹ', '루', '룰', '루리', '루링', '루리웹'])(
+  'keeps Ruliweb in sight while its name is typed, at %s',
+  (text) => {
+    expect(idsFound(text)).toContain('ruliweb-1020');
+  },
+);
+
 it('wants every word, in any order, and takes none for a pattern', () => {
   expect(idsFound('자유 보배')).toEqual(['bobaedream-freeb']);
   expect(idsFound('.*')).toEqual([]);
