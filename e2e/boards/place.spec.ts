@@ -1,6 +1,7 @@
 import { BOARDS } from '@kkachi/contract/catalogue';
 
 import { expect, test } from '../support/fixtures';
+import { settle } from '../support/hold-still';
 import { button, DEALS, DEALS_PATH, following, row, scrollTo, topOf } from './feed-view';
 
 test.beforeEach(({ relay, sites }) => {
@@ -21,6 +22,7 @@ test('acceptance 7: a swipe from the left edge returns to the same place, with t
   await expect(
     page.frameLocator('iframe[title="Post"]').getByRole('heading', { name: 'Any post' }),
   ).toBeVisible();
+  await settle(page);
   await touch.swipe({ x: 6, y: 420 }, { x: 280 });
 
   await expect(page.locator('iframe[title="Post"]')).toHaveCount(0);
