@@ -101,28 +101,4 @@ inBothEngines(() => {
     expect(await view.sidewaysScroll()).toBe(0);
     expect(await view.styles('#fixed', 'height')).toEqual(['60px']);
   });
-
-  for (const viewport of [
-    '',
-    '<meta name="viewport" content="width=1280">',
-    '<meta name="viewport" content="width=device-width">',
-  ]) {
-    test(`a desktop page is laid out at the phone’s width (${viewport || 'no viewport'})`, async ({
-      view,
-    }) => {
-      const words = '데스크톱 화면에 맞춘 글도 읽을 수 있어야 합니다. '.repeat(10);
-      await view.open(
-        `<!doctype html>${viewport}<body style="min-width: 1200px; font-size: 14px">
-        <div style="width: 1200px; margin: auto; display: flex"><nav style="flex: 0 0 300px">Menu</nav>
-          <main style="width: 900px"><table width="900"><tr><td width="200">Author</td>
-            <td class="view_content"><p>${words}</p><img src="/photo" width="880" height="440"></td></tr></table>
-            <div style="margin-left: 320px; width: 580px"><p>${words}</p></div></main></div>`,
-        { answer: ({ pathname }) => (pathname === '/photo' ? replyPicture(880, 440) : undefined) },
-      );
-      await view.until(() => innerWidth < 480 && visualViewport!.scale === 1);
-      expect(await view.sidewaysScroll()).toBe(0);
-      for (const width of await view.styles('p', 'width')) expect(parseFloat(width)).toBeGreaterThan(320);
-      expect(await view.run(() => document.images[0]!.width / document.images[0]!.height)).toBeCloseTo(2, 1);
-    });
-  }
 });

@@ -1,15 +1,18 @@
 import type { SiteId } from '@kkachi/contract/catalogue';
 
-import { declaredSize, elementsIn, lineage, whenParsed } from '../elements';
+import { declaredSize, elementsIn, holdsText, lineage, whenParsed } from '../elements';
 import { findPostBody } from '../post-body';
 import { createOverrides, type Overrides } from '../restyling/overrides';
 import type { Declarations } from '../restyling/sheet';
+import { createRoom } from './make-room';
 import { isForDesktop, takeDeviceWidth } from './viewport';
 
 const ROUNDS = 8;
 /** A line narrower than this holds a word or two. */
 const NARROWEST_COLUMN_PX = 160;
 const SENTENCE_LENGTH = 30;
+/** A positioned box that is taller than this is a side column, not a menu. */
+const TALLEST_MENU_PX = 300;
 
 const READING_MARGINS: Declarations = { 'padding-left': '10px', 'padding-right': '10px' };
 
@@ -26,11 +29,27 @@ const FULL_WIDTH: Declarations = {
   'white-space': 'normal',
 };
 
+function isPositioned(position: string): boolean {
+  return position === 'absolute' || position === 'fixed';
+}
+
+function holdsSentence(box: HTMLElement | SVGElement): boolean {
+  return 'innerText' in box && box.innerText.length > SENTENCE_LENGTH;
+}
+
+function isSideColumn(box: HTMLElement): boolean {
+  const { left, right, width, height } = box.getBoundingClientRect();
+  const pageWidth = document.documentElement.clientWidth;
+  const isOnScreen = right > 0 && left < pageWidth;
+  return isOnScreen && height > TALLEST_MENU_PX && width < pageWidth * 0.9 && holdsSentence(box);
+}
+
 function asColumn(box: HTMLElement): Declarations {
   const { display, position, whiteSpace, paddingLeft, paddingRight, flexDirection } = getComputedStyle(box);
-  if (position === 'absolute') {
+  if (isPositioned(position)) {
     // A menu that sticks out is pulled in, but a wing from beside the page would then lie over the post.
-    const isWing = box.getBoundingClientRect().left >= document.documentElement.clientWidth;
+    const isWing =
+      box.getBoundingClientRect().left >= document.documentElement.clientWidth || isSideColumn(box);
     return isWing ? { ...FULL_WIDTH, position: 'static' } : { left: 'auto', right: '0', 'margin-right': '0' };
   }
   return {
@@ -62,16 +81,17 @@ function keepProportions(columns: Overrides): void {
   }
 }
 
-/** The outermost boxes that run off the screen, or that squeeze sentences into a sliver. */
+/** The outermost boxes that run off the screen, lie over the post or squeeze sentences into a sliver. */
 function findMisfits(columns: Overrides, parent: HTMLElement, pageWidth: number): HTMLElement[] {
   return (Array.from(parent.children) as HTMLElement[]).flatMap((box) => {
     const { left, right, width, height } = box.getBoundingClientRect();
     if (width + height === 0) return [];
     const { position, overflowX } = getComputedStyle(box);
+    if (isPositioned(position) && isSideColumn(box)) return [box];
     if (position === 'fixed') return [];
     if (position === 'absolute') return right + scrollX > pageWidth + 1 ? [box] : [];
     const offScreen = right + scrollX > pageWidth + 1 || (left + scrollX < -1 && right > 0);
-    const squeezed = width < NARROWEST_COLUMN_PX && height > width && box.innerText.length > SENTENCE_LENGTH;
+    const squeezed = width < NARROWEST_COLUMN_PX && height > width && holdsSentence(box);
     if ((offScreen || squeezed) && !columns.has(box)) return withRow(box, parent);
     return /auto|scroll/.test(overflowX) && !columns.has(box) ? [] : findMisfits(columns, box, pageWidth);
   });
@@ -80,7 +100,13 @@ function findMisfits(columns: Overrides, parent: HTMLElement, pageWidth: number)
 /** A cell or a flex item can take the full width only if what holds it gives way too. */
 function withRow(box: HTMLElement, parent: HTMLElement): HTMLElement[] {
   const { display } = getComputedStyle(parent);
-  if (display === 'table-row') return Array.from(parent.children) as HTMLElement[];
+  if (display === 'table-row') {
+    // Cells that were stacked inside a row would all be squeezed into the table's first column.
+    const table = lineage(parent)
+      .slice(0, 3)
+      .filter((each) => /table($|-row)/.test(getComputedStyle(each).display));
+    return [...table, ...(Array.from(parent.children) as HTMLElement[])];
+  }
   return /flex|grid/.test(display) || getComputedStyle(box).display.startsWith('inline')
     ? [parent, box]
     : [box];
@@ -92,12 +118,10 @@ function withRow(box: HTMLElement, parent: HTMLElement): HTMLElement[] {
  */
 export function fitDesktopPage(siteId: SiteId | undefined): void {
   const columns = createOverrides('data-kkachi-column');
-
+  const room = createRoom('data-kkachi-column');
   let fitted = false;
 
-  function fit(): void {
-    const body = findPostBody(siteId);
-    if (!fitted && !isForDesktop(body)) return;
+  function narrow(body: HTMLElement[]): void {
     if (!fitted) takeDeviceWidth();
     fitted = true;
 
@@ -107,6 +131,12 @@ export function fitDesktopPage(siteId: SiteId | undefined): void {
       if (!stack(columns, findMisfits(columns, document.body, document.documentElement.clientWidth))) break;
     }
     keepProportions(columns);
+  }
+
+  function fit(): void {
+    const body = findPostBody(siteId);
+    if (!fitted && !isForDesktop(body)) return;
+    room.makeFor(elementsIn(document, 'body *').filter(holdsText), () => narrow(body));
   }
 
   whenParsed(fit);

@@ -14,8 +14,8 @@ interface Fit {
 }
 
 export interface Room {
-  /** Runs `enlarge`, then lets the boxes around these texts wrap or grow wherever they no longer fit. */
-  makeFor(texts: HTMLElement[], enlarge: () => void): void;
+  /** Runs `crowd`, then lets the boxes around these texts wrap or grow wherever they no longer fit. */
+  makeFor(texts: HTMLElement[], crowd: () => void): void;
   clear(): void;
 }
 
@@ -54,11 +54,13 @@ function growing(style: CSSStyleDeclaration): Declarations {
   return { height: 'auto', 'max-height': 'none', 'min-height': style.height, ...enclosing };
 }
 
-export function createRoom(): Room {
-  const widths = createOverrides('data-kkachi-wrap');
-  const heights = createOverrides('data-kkachi-grow');
+/** `attribute` starts the names of the attributes that mark the boxes. */
+export function createRoom(attribute: string): Room {
+  const widths = createOverrides(`${attribute}-wrap`);
+  const heights = createOverrides(`${attribute}-grow`);
 
-  function findRelief(before: Map<HTMLElement, Fit>, pageWidth: number): (() => void)[] {
+  function findRelief(before: Map<HTMLElement, Fit>): (() => void)[] {
+    const pageWidth = document.documentElement.clientWidth;
     const changes = [];
     for (const [box, was] of before) {
       const { wide, tall } = fitOf(box, pageWidth);
@@ -75,13 +77,13 @@ export function createRoom(): Room {
   }
 
   return {
-    makeFor(texts, enlarge) {
+    makeFor(texts, crowd) {
       const pageWidth = document.documentElement.clientWidth;
       const boxes = new Set(texts.flatMap((text) => lineage(text).slice(0, -2).slice(0, LEVELS)));
       const before = new Map(Array.from(boxes, (box) => [box, fitOf(box, pageWidth)]));
-      enlarge();
+      crowd();
       for (let round = 0; round < ROUNDS; round += 1) {
-        const changes = findRelief(before, pageWidth);
+        const changes = findRelief(before);
         if (changes.length === 0) return;
         for (const change of changes) change();
       }

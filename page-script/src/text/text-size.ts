@@ -38,7 +38,7 @@ function findTargets(elements: HTMLElement[]): { texts: HTMLElement[]; heirs: HT
  */
 export function createTextSizer(): (scale: number) => void {
   const sizes = createOverrides('data-kkachi-size');
-  const room = createRoom();
+  const room = createRoom('data-kkachi-size');
   const keepPosition = createPositionKeeper();
   let current = 1;
   let stopSweep: (() => void) | undefined;

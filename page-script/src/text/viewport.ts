@@ -25,7 +25,8 @@ export function takeDeviceWidth(): void {
       document.head.appendChild(Object.assign(document.createElement('meta'), { name: 'viewport' })),
     );
   }
-  for (const meta of metas) meta.setAttribute('content', 'width=device-width, initial-scale=1');
+  for (const meta of metas)
+    meta.setAttribute('content', 'width=device-width, initial-scale=1, minimum-scale=1');
 
   const sheet = createSheet();
   sheet.add('html, body', { width: 'auto', 'min-width': '0', '-webkit-text-size-adjust': '100%' });
