@@ -42,7 +42,7 @@ inBothEngines(() => {
     });
   }
 
-  test('nine further ways work with blocking off, and none with it on', async ({ view }) => {
+  test('further ways work with blocking off, and none with it on', async ({ view }) => {
     await view.open(pageOfScripts(FURTHER_WAYS), { block: false });
     await expect.poll(() => view.reached(AD_HOST)).toEqual(Object.keys(FURTHER_WAYS).sort());
     await view.open(pageOfScripts(FURTHER_WAYS));
@@ -119,5 +119,23 @@ inBothEngines(() => {
     await view.open(`<p>Post</p><script>const tag = document.createElement('script');
       tag.src = 'https://${AD_HOST}/tag.js'; tag.onerror = () => (document.title = 'carried on'); document.head.append(tag)</script>`);
     await expect.poll(() => view.run(() => document.title)).toBe('carried on');
+  });
+
+  test('Humoruniv’s icons stay, though they share a class with its ad boxes', async ({ view }) => {
+    await view.open('<p><img class="ad_bri" src="/zip.png"> Download</p><div class="ad_bri">Ad</div>', {
+      url: 'https://m.humoruniv.com/board/read.html',
+    });
+    expect(await view.styles('.ad_bri', 'display')).toEqual(['inline', 'none']);
+  });
+
+  test('sponsored links are hidden with their heading', async ({ view }) => {
+    await view.open('<div class="power-link2"><p>Sponsored links</p></div>');
+    expect(await view.styles('div', 'display')).toEqual(['none']);
+  });
+
+  test('a value that holds no ad reaches the browser as it was given', async ({ view }) => {
+    await view.open(`<p>Old</p><p>Old</p><script>const [first, second] = document.querySelectorAll('p');
+      first.innerHTML = null; second.textContent = null; document.title = new Audio().hasAttribute('src')</script>`);
+    expect(await view.run(() => [document.body.innerText.trim(), document.title])).toEqual(['', 'false']);
   });
 });

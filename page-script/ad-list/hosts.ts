@@ -6,7 +6,7 @@ const KOREAN_NETWORKS = `
   adlc-exchange.toast.com adlooxtracking.com admaru.com admixer.co.kr adnmore.co.kr adop.cc adop.co.kr
   adpick.co.kr adpies.com adplex.co.kr adpnut.com adpopcorn.com adpost.naver.com ads-partners.coupang.com
   adteip.net adtive.com aem-kakao-collector.onkakao.net beusable.net bizspring.net buzzvil.com cauly.co.kr
-  cauly.net clickmon.co.kr cm-exchange.toast.com covi.co.kr cyad1.nate.com dable.io dawin.tv
+  cauly.net clickmon.co.kr cm-exchange.toast.com contentsfeed.com covi.co.kr cyad1.nate.com dable.io dawin.tv
   digitalcamp.co.kr exelbid.com focusm.kr gfp.naver.com ilikeclick.com innorame.com interworksmedia.co.kr
   kaat.daum.net lcs.naver.com linkprice.com logger.co.kr logs-partners.coupang.com meba.kr mediacategory.com
   mezzomedia.co.kr mman.kr mmnneo.com mobon.net mobwith.co.kr mobwithad.com momento.dev nasmedia.co.kr
@@ -66,6 +66,11 @@ const AD_TRACKING = `
   scorecardresearch.com tapad.com
 `;
 
+/** These record what a reader does on the page. */
+const SESSION_RECORDERS = `
+  clarity.ms fullstory.com hotjar.com mouseflow.com pagesense.io
+`;
+
 /** These put ads back once they find that the first ones were stopped. */
 const AD_RECOVERY = `
   ad-shield.io blockthrough.com btloader.com content-loader.com css-load.com error-report.com html-load.com
@@ -80,5 +85,6 @@ export const AD_HOSTS: readonly string[] = [
   VIDEO_ADS,
   POP_UNDERS,
   AD_TRACKING,
+  SESSION_RECORDERS,
   AD_RECOVERY,
 ].flatMap((group) => group.trim().split(/\s+/));

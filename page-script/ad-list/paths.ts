@@ -1,7 +1,8 @@
 /** Ads on hosts that also serve what readers want: a host, subdomains included, and how the paths begin. */
 export const AD_PATHS: Record<string, string[]> = {
   'coupangcdn.com': ['/image/affiliate/banner/', '/image/affiliate/widget/'],
-  'daumcdn.net': ['/kas/', '/adfit/', '/b2/creative/'],
+  'daumcdn.net': ['/kas/', '/adfit/', '/b2/creative/', '/kaan/'],
+  'ggeal.com': ['/banner/'],
   'kakaocdn.net': ['/kas/', '/adfit/'],
   'nate.com': ['/shopbox/'],
   'pstatic.net': ['/adimg3.search/', '/tveta/', '/melona/'],
@@ -20,5 +21,7 @@ export const AD_PATHS: Record<string, string[]> = {
   'ppomppu.co.kr': ['/js/wtg_ads.js', '/js/google_ad.js', '/banner/'],
   'quasarzone.co.kr': ['/banner/'],
   'quasarzone.com': ['/banner/'],
-  'ruliweb.com': ['/assets/js/d/ad.js', '/view/view.js'],
+  'ruliweb.com': ['/assets/js/d/ad.js'],
+  'image.ruliweb.com': ['/view/'],
+  'img.ruliweb.com': ['/view/'],
 };

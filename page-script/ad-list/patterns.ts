@@ -2,7 +2,7 @@
 
 /** A subdomain that a company keeps for its ad server. */
 export const AD_SUBDOMAIN =
-  /^(ad|ads|adserver|adsrv|adimg|adlog|adtg|adx)\d*\.(?!(co|com|or|ne|net)\.)[^.]+\./;
+  /^(ad|ads|adapi|adserver|adsrv|adimg|adlog|adtg|adx)\d*\.(?!(co|com|or|ne|net)\.)[^.]+\./;
 
 /** The fixed paths of ad server software. */
 export const AD_SERVER_PATH = /\/(RealMedia\/ads|NetInsight|js\.kti|pagead|www\/delivery)\/|\/PelicanC\.dll/;

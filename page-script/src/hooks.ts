@@ -44,7 +44,14 @@ export function afterGetter(owner: object, name: string, hook: (value: unknown) 
   });
 }
 
-/** Passes one argument of a method through `clean`, if it is text. */
+/** The browser makes text of whatever it is given. A value that holds no ad is passed on as it came. */
+function cleanValue(value: unknown, clean: (text: string) => string): unknown {
+  const text = String(value);
+  const cleaned = clean(text);
+  return cleaned === text ? value : cleaned;
+}
+
+/** Passes one argument of a method through `clean`. */
 export function cleanArgument(
   owner: object,
   name: string,
@@ -52,8 +59,15 @@ export function cleanArgument(
   clean: (text: string) => string,
 ): void {
   hookMethod(owner, name, (_, args, proceed) =>
-    proceed(
-      ...args.map((value, index) => (index === position && typeof value === 'string' ? clean(value) : value)),
-    ),
+    proceed(...args.map((value, index) => (index === position ? cleanValue(value, clean) : value))),
   );
+}
+
+/** Passes what is assigned to a property through `clean`. */
+export function cleanAssignment<Self extends object>(
+  owner: Self,
+  name: string,
+  clean: (text: string, self: Self) => string,
+): void {
+  hookSetter(owner, name, (self, value, proceed) => proceed(cleanValue(value, (text) => clean(text, self))));
 }

@@ -16,7 +16,7 @@ export interface Tag {
   text: string;
 }
 
-const HOLDS_NO_MARKUP = new Set(['script', 'style', 'textarea', 'title', 'noscript', 'iframe', 'xmp']);
+export const HOLDS_NO_MARKUP = new Set(['script', 'style', 'textarea', 'title', 'noscript', 'iframe', 'xmp']);
 
 function readAttributes(html: string, from: number): { attributes: Attribute[]; end: number } | null {
   const next = /[\s/]*(?:>|([^\s/>][^\s/>=]*)(?:\s*=\s*(?:"([^"]*)"?|'([^']*)'?|([^\s>]*)))?)/y;

@@ -57,6 +57,9 @@ export const FURTHER_WAYS = {
   'insert-rule': `add('style').sheet.insertRule('body { background: url(AD) }'); document.body.offsetTop`,
   'css-text': `const box = add('p'); box.textContent = 'a'; box.style = 'background: url(AD)'; box.offsetTop`,
   'indexed-frame': `add('iframe'); frames[frames.length - 1].fetch('AD').catch(() => {})`,
+  audio: `new Audio('AD').load()`,
+  'markup-object': `add('div').innerHTML = ['<img src="AD">']`,
+  'inner-text': `add('style').innerText = '@import url(AD);'`,
   'srcdoc-script': `add('iframe').srcdoc = '<script>new Image().src = "AD"</scr' + 'ipt>'`,
 };
 

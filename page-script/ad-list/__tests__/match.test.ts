@@ -13,6 +13,12 @@ describe('findAdHost', () => {
     ['https://ads.quasarzone.com/tag', 'ads.quasarzone.com'],
     ['https://x.example/RealMedia/ads/1', 'x.example'],
     ['https://forum.example/js/prebid9.1.js?v=2', 'forum.example'],
+    ['https://tags.contentsfeed.com/tag.js', 'tags.contentsfeed.com'],
+    ['https://cache.ggeal.com/banner/shop.html', 'cache.ggeal.com'],
+    ['https://adapi.shop.example/pop', 'adapi.shop.example'],
+    ['https://image.ruliweb.com/view/frame.txt?zoneid=1', 'image.ruliweb.com'],
+    ['https://search1.daumcdn.net/kaan/kaan.js', 'search1.daumcdn.net'],
+    ['https://www.clarity.ms/tag/1', 'www.clarity.ms'],
   ])('counts %s under %s', (address, host) => {
     expect(findAdHost(new URL(address))).toBe(host);
   });
@@ -27,6 +33,7 @@ describe('findAdHost', () => {
     'https://thumbnail6.coupangcdn.com/thumbnails/product.jpg',
     'https://www.google.com/recaptcha/api.js',
     'https://forum.example/photos/prebid.png',
+    'https://i1.ruliweb.com/img/26/photo.webp',
     'https://constructor/',
     'https://ad.nl/',
     'https://ad.co.kr/',

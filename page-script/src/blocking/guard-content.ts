@@ -1,7 +1,8 @@
+import { cleanArgument, cleanAssignment, hookMethod, type Realm } from '../hooks';
+import { HOLDS_NO_MARKUP } from '../markup';
 import type { AdFilter } from './ad-filter';
 import { cleanMarkup, cleanText } from './clean-markup';
 import { cleanNodes } from './clean-nodes';
-import { cleanArgument, hookMethod, hookSetter, type Realm } from '../hooks';
 
 const NODE_INSERTIONS = ['appendChild', 'insertBefore', 'replaceChild'];
 const ELEMENT_INSERTIONS = [
@@ -13,7 +14,6 @@ const ELEMENT_INSERTIONS = [
   'replaceChildren',
   'insertAdjacentElement',
 ];
-const HOLDS_NO_MARKUP = ['style', 'script', 'textarea'];
 
 function isNode(value: unknown): value is Node {
   return typeof value === 'object' && value !== null && 'nodeType' in value;
@@ -24,19 +24,17 @@ function guardMarkup(realm: Realm, filter: AdFilter): void {
     const { html, unfinished } = cleanMarkup(filter, markup);
     return html + unfinished;
   };
-  const setMarkup = (node: Node, value: unknown, proceed: (value: unknown) => void): void => {
-    const tag = node.nodeName.toLowerCase();
-    if (typeof value !== 'string') proceed(value);
-    else proceed(HOLDS_NO_MARKUP.includes(tag) ? cleanText(filter, tag, value) : clean(value));
-  };
-  hookSetter(realm.Element.prototype, 'innerHTML', setMarkup);
-  hookSetter(realm.ShadowRoot.prototype, 'innerHTML', setMarkup);
-  hookSetter(realm.Element.prototype, 'outerHTML', (element, value, proceed) =>
-    setMarkup(element.parentNode ?? element, value, proceed),
+  const cleanTextOf = (text: string, node: Node): string =>
+    cleanText(filter, node.nodeName.toLowerCase(), text);
+  const cleanContentOf = (markup: string, node: Node): string =>
+    HOLDS_NO_MARKUP.has(node.nodeName.toLowerCase()) ? cleanTextOf(markup, node) : clean(markup);
+  cleanAssignment(realm.Element.prototype, 'innerHTML', cleanContentOf);
+  cleanAssignment(realm.ShadowRoot.prototype, 'innerHTML', cleanContentOf);
+  cleanAssignment(realm.Element.prototype, 'outerHTML', (markup, element) =>
+    cleanContentOf(markup, element.parentNode ?? element),
   );
-  hookSetter(realm.Node.prototype, 'textContent', (node, text, proceed) =>
-    proceed(typeof text === 'string' ? cleanText(filter, node.nodeName.toLowerCase(), text) : text),
-  );
+  cleanAssignment(realm.Node.prototype, 'textContent', cleanTextOf);
+  cleanAssignment(realm.HTMLElement.prototype, 'innerText', cleanTextOf);
   cleanArgument(realm.Element.prototype, 'insertAdjacentHTML', 1, clean);
   cleanArgument(realm.Element.prototype, 'setHTMLUnsafe', 0, clean);
   cleanArgument(realm.Range.prototype, 'createContextualFragment', 0, clean);

@@ -26,6 +26,7 @@ export function guardNetwork(realm: Realm, filter: AdFilter): void {
   for (const [name, refused] of [
     ['WebSocket', REFUSED_SOCKET],
     ['EventSource', REFUSED_ADDRESS],
+    ['Audio', REFUSED_ADDRESS],
   ] as const) {
     const guarded = new Proxy(realm[name], {
       construct: (target, [address, ...rest]: unknown[], subclass): object =>

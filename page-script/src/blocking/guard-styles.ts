@@ -1,5 +1,5 @@
 import type { AdFilter } from './ad-filter';
-import { cleanArgument, hookSetter, type Realm } from '../hooks';
+import { cleanArgument, cleanAssignment, type Realm } from '../hooks';
 
 const IMAGE_PROPERTIES = [
   'background',
@@ -15,9 +15,7 @@ export function guardStyles(realm: Realm, filter: AdFilter): void {
   const clean = (css: string): string => filter.cleanCss(css);
   const declarations = realm.CSSStyleDeclaration.prototype;
   cleanArgument(declarations, 'setProperty', 1, clean);
-  hookSetter(declarations, 'cssText', (_, css, proceed) =>
-    proceed(typeof css === 'string' ? clean(css) : css),
-  );
+  cleanAssignment(declarations, 'cssText', clean);
   for (const method of ['insertRule', 'replace', 'replaceSync']) {
     cleanArgument(realm.CSSStyleSheet.prototype, method, 0, clean);
   }
