@@ -80,4 +80,25 @@ inBothEngines(() => {
     const html = images(['/photo-1', '/icon', 'https://ad.doubleclick.net/photo', '/photo-2']);
     expect((await collect(view, html)).paths).toEqual(['/photo-1', '/photo-2']);
   });
+
+  test('the smaller copies that Ppomppu and Dealbada show lead to their originals', async ({ view }) => {
+    const [ppomppu, dealbada] = [
+      'https://cdn3.ppomppu.co.kr/zboard/data3/2026',
+      'https://cdn.dealbada.com/data/editor',
+    ];
+    const shown = [
+      `${ppomppu}/m_20260101120000_photo.webp`,
+      `${ppomppu}/m_photo.jpg`,
+      `${dealbada}/thumb-photo_1_600x400.jpg`,
+    ];
+    expect((await collect(view, post(images(shown)))).paths).toEqual([
+      `${ppomppu}/20260101120000_photo.webp`,
+      `${ppomppu}/m_photo.jpg`,
+      `${dealbada}/photo_1.jpg`,
+    ]);
+  });
+
+  test('a lazy loader’s placeholder is not a photo', async ({ view }) => {
+    expect((await collect(view, images(['/photos/lazyloading.jpg', '/photo']))).paths).toEqual(['/photo']);
+  });
 });

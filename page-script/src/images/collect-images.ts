@@ -19,7 +19,7 @@ const FURNITURE = [
   '[class*="signature" i]',
   '.written_dccon',
 ].join();
-const PLACEHOLDER_FILE = /\/(loading|blank|spacer)[\w-]{0,12}\.gif$/i;
+const PLACEHOLDER_FILE = /\/((loading|blank|spacer)[\w-]{0,12}\.gif|lazy_?load(ing)?\.\w+)$/i;
 
 function isLarge(width: number, height: number): boolean {
   return Math.min(width, height) >= SMALLEST_PX;

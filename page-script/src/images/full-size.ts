@@ -1,9 +1,13 @@
+import { findSiteByHost } from '@kkachi/contract/catalogue';
+
 import { isWebAddress, parseAddress, parseSourceSet } from '../address';
 
 /** Where lazy loaders and the catalogue's sites keep the real address, the full-size ones first. */
 const ORIGINALS = ['img_file_url', 'data-originalurl', 'data-original', 'data-full', 'data-zoom-src'];
 const DEFERRED = ['data-src', 'data-lazy-src', 'data-lazy', 'data-echo', 'data-url'];
 const IMAGE_FILE = /\.(jpe?g|png|gif|webp|avif|heic)$/i;
+const PPOMPPU_MOBILE_COPY = /^(\/zboard\/data.*\/)m_(?=\d{10})/;
+const GNUBOARD_THUMBNAIL = /\/thumb-([^/]+)_\d+x\d+(?=\.\w+$)/;
 
 function largestIn(sourceSet: string | null): string | undefined {
   const measure = (size: string): number => parseFloat(size) || 1;
@@ -17,7 +21,10 @@ function linkedFile(image: HTMLImageElement): string | undefined {
 }
 
 function withoutResizing(url: URL): URL {
-  if (url.hostname.endsWith('.clien.net')) url.searchParams.delete('scale');
+  const siteId = findSiteByHost(url.hostname)?.id;
+  if (siteId === 'clien') url.searchParams.delete('scale');
+  if (siteId === 'ppomppu') url.pathname = url.pathname.replace(PPOMPPU_MOBILE_COPY, '$1');
+  if (siteId === 'dealbada') url.pathname = url.pathname.replace(GNUBOARD_THUMBNAIL, '/$1');
   url.hash = '';
   const original = url.hostname === 'timg.humoruniv.com' && url.searchParams.get('url')?.split('?')[0];
   return (original && parseAddress(original, url.href)) || url;
