@@ -123,4 +123,11 @@ inBothEngines(() => {
     expect(await view.engine.evaluate('overheard')).toEqual([]);
     expect(await view.run(() => document.documentElement.outerHTML)).not.toContain('nonce');
   });
+
+  test('what an old post names by http is fetched over https', async ({ view }) => {
+    await view.open('<img src="http://old.example/photo"><iframe src="http://old.example/player"></iframe>');
+    await expect
+      .poll(() => view.internet.received.filter((url) => url.includes('old.example')).sort())
+      .toEqual(['https://old.example/photo', 'https://old.example/player']);
+  });
 });

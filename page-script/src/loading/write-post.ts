@@ -37,6 +37,8 @@ export function writePost(post: Post, { source, block }: PageConfig, prepare: ()
     history.replaceState(null, '', post.url + location.hash);
   }
   post.policy?.split(',').forEach(enforce);
+  // A browser fetches an old post's http photos over https, but a web view refuses them.
+  if (location.protocol === 'https:') enforce('upgrade-insecure-requests');
   if (block) enforce(SITE_WORKERS_ONLY);
   const { html } = editTags(post.html, (tag) => holdRefresh(tag) ?? declareEncoding(tag, post.encoding));
   declareEncodingOnNewElements(post.encoding);
