@@ -16,7 +16,7 @@ export function collectImagesCommand(): PageCommand {
 }
 
 /** The web build's answer to `need-page`. */
-export function showPageCommand(html: string, encoding = 'utf-8'): PageCommand {
+export function showPageCommand(html: string, encoding: string): PageCommand {
   return { type: 'show-page', html, encoding };
 }
 

@@ -30,3 +30,6 @@ export const COMMAND_RECEIVER = '__kkachi';
 
 /** The dark theme's page and text colours, so that a post meets the app's chrome without a seam. */
 export const DARK_PAGE = { background: '#0b111c', text: '#e9eef6' } as const;
+
+/** Long enough for a "buy" button to ask its server where to go. */
+export const TAP_LIFETIME_MS = 1500;

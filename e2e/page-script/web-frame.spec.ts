@@ -19,7 +19,7 @@ const POST = `${pageOfScripts(SCRIPT_WAYS)}<img src="/photo"><img src="https://$
 
 const SHELL = makeShellHtml({ url: POST_URL, nonce: 'n0nce', scale: 1, dark: true, block: true }, 'parent');
 const REPLIES = {
-  'need-page': [showPageCommand(POST)],
+  'need-page': [showPageCommand(POST, 'utf-8')],
   loaded: [setScaleCommand(1.5), collectImagesCommand()],
 };
 

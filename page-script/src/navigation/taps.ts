@@ -1,7 +1,6 @@
+import { TAP_LIFETIME_MS } from '../../page-options';
 import { isElement } from '../elements';
 
-/** Long enough for a "buy" button to ask its server where to go. */
-const TAP_LIFETIME_MS = 1500;
 const CONTROLS = 'a, area, button, input, select, summary, label, [onclick], [role="button"], [role="link"]';
 
 interface TapHandlers {

@@ -1,12 +1,10 @@
 import { findAdHost } from '@page-script/ad-list/match';
+import { TAP_LIFETIME_MS } from '@page-script/page-options';
 
 import { isSameSite, readWebAddress, withoutFragment } from '../addresses';
 import { destinationOf } from '../link-policy';
 import type { NavigationRequest, Session, Step, Visit } from './session';
 import { changeCurrent, fail, goForward, reload, restart, stepBack } from './visits';
-
-/** Long enough for a "buy" button to ask its server where to go. */
-const TAP_LIFETIME_MS = 1500;
 
 const FRAME_SCHEME = /^(https?|about|blob|data):/;
 
