@@ -65,6 +65,17 @@ it('leaves the event loop free during a large insert', async () => {
   expect(turns).toBeGreaterThan(3);
 });
 
+it('keeps no copy of the replies that it has sent', async () => {
+  const pool = await open(await newDataDir());
+  async function residentMbAfterReading(megabytes: number) {
+    for (let read = 0; read < megabytes; read++)
+      await pool.query(`select repeat('x', 10000) from generate_series(1, 100)`);
+    return process.memoryUsage.rss() / 1e6;
+  }
+  const before = await residentMbAfterReading(100);
+  expect((await residentMbAfterReading(600)) - before).toBeLessThan(300);
+});
+
 it('starts after a first start that was cut short', async () => {
   const dataDir = await newDataDir();
   rmSync(join(dataDir, 'database'), { recursive: true });
