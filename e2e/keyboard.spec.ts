@@ -18,6 +18,16 @@ test('a sheet holds the focus, closes on Escape and gives the focus back', async
   await expect(button(page, 'Details')).toBeFocused();
 });
 
+test('Escape closes a sheet whose focused row has been replaced', async ({ app, page, relay, t }) => {
+  const { boardId } = relay.emit({ title: 'monitor' });
+  await app.open(`/board/${boardId}`, { state });
+  for (const name of [t('feed.menu.open'), t('feed.menu.why')]) await button(page, name).press('Enter');
+  await page.getByText(t('rules.verdict.noKeyword')).waitFor();
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('Enter pressed twice on Delete all data deletes nothing', async ({ app, page }) => {
   await app.open('/settings', { state });
   await button(page, 'Delete all data').press('Enter');

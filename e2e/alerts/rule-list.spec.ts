@@ -79,3 +79,14 @@ test('a tapped notification closes the sheet that would cover its post', async (
   await expect(page.getByRole('heading', { name: '충전기' })).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a sheet that is asked for while it slides away opens again', async ({ app, page }) => {
+  await app.open('/alerts', { state });
+  await button(page, 'Details').tap();
+  const first = await page.getByRole('dialog').elementHandle();
+  await button(page, /^Close$/).tap();
+  await button(page, 'Details').dispatchEvent('click');
+  await first!.waitForElementState('hidden');
+
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+});

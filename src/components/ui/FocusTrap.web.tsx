@@ -1,6 +1,13 @@
-import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import type { FocusTrapProps } from './FocusTrap';
+
+function moveFocus(box: HTMLElement, event: KeyboardEvent): void {
+  const stops = [...box.querySelectorAll<HTMLElement>('[tabindex="0"], input')];
+  if (event.shiftKey) stops.reverse();
+  stops[(stops.indexOf(event.target as HTMLElement) + 1) % stops.length]?.focus();
+  event.preventDefault();
+}
 
 /** Takes the keyboard's focus, keeps Tab inside, and gives the focus back when it goes. */
 export function FocusTrap({ onEscape, children }: FocusTrapProps): ReactNode {
@@ -15,17 +22,20 @@ export function FocusTrap({ onEscape, children }: FocusTrapProps): ReactNode {
     };
   }, []);
 
-  function handleKey(event: KeyboardEvent<HTMLDivElement>): void {
-    if (event.key === 'Escape') onEscape();
-    if (event.key !== 'Tab') return;
-    const stops = [...event.currentTarget.querySelectorAll<HTMLElement>('[tabindex="0"], input')];
-    if (event.shiftKey) stops.reverse();
-    stops[(stops.indexOf(event.target as HTMLElement) + 1) % stops.length]?.focus();
-    event.preventDefault();
-  }
+  useEffect(() => {
+    function handleKey(event: KeyboardEvent): void {
+      // The focus falls to the body when the row that had it is replaced.
+      const isOurs = event.target === document.body || box.current?.contains(event.target as Node);
+      if (!isOurs || !box.current) return;
+      if (event.key === 'Escape') onEscape();
+      if (event.key === 'Tab') moveFocus(box.current, event);
+    }
+    document.addEventListener('keydown', handleKey);
+    return () => document.removeEventListener('keydown', handleKey);
+  }, [onEscape]);
 
   return (
-    <div ref={box} tabIndex={-1} onKeyDown={handleKey} style={{ outline: 'none' }}>
+    <div ref={box} tabIndex={-1} style={{ outline: 'none' }}>
       {children}
     </div>
   );

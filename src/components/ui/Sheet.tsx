@@ -6,8 +6,8 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from 'expo-router/react-navigation';
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS } from '@/theme/measures';
@@ -18,6 +18,7 @@ import { FocusTrap } from './FocusTrap';
 import { IconButton } from './IconButton';
 import { useAndroidBack } from './use-android-back';
 import { useContentStyle } from './use-content-style';
+import { useSheetModal } from './use-sheet-modal';
 
 interface SheetProps {
   isOpen: boolean;
@@ -34,18 +35,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }
   const content = useContentStyle();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const modal = useRef<BottomSheetModal>(null);
-  // Dismissing a modal that is not presented would block it from ever opening again.
-  const isPresented = useRef(false);
-
-  useEffect(() => {
-    // A phone's keyboard would cover the sheet.
-    if (isOpen) Keyboard.dismiss();
-    if (isOpen) modal.current?.present();
-    else if (isPresented.current) modal.current?.dismiss();
-    isPresented.current = isOpen;
-  }, [isOpen]);
-
+  const modal = useSheetModal(isOpen, onClose);
   useAndroidBack(isOpen, onClose);
 
   // A tapped notification or a link opens its screen under the sheet.
@@ -55,16 +45,9 @@ export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }
     [isOpen, navigation, onClose],
   );
 
-  function handleDismiss(): void {
-    if (!isPresented.current) return;
-    isPresented.current = false;
-    onClose();
-  }
-
   return (
     <BottomSheetModal
-      ref={modal}
-      onDismiss={handleDismiss}
+      {...modal}
       maxDynamicContentSize={(height - top) * 0.88}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
