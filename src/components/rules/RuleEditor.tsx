@@ -2,11 +2,11 @@ import type { RuleConditions } from '@kkachi/contract/rule';
 import { useFormik } from 'formik';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { BackHeader } from '@/components/shared/BackHeader';
 import { LeaveGuard } from '@/components/shared/LeaveGuard';
-import { Page, PageScroll } from '@/components/ui/Page';
+import { KeyboardPage } from '@/components/ui/KeyboardPage';
+import { PageScroll } from '@/components/ui/Page';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { readForm, toForm } from '@/lib/rules/rule-form';
 import { useRulePreview } from '@/lib/rules/use-rule-preview';
@@ -63,21 +63,16 @@ export function RuleEditor({
   }
 
   return (
-    <Page>
-      {/* Android no longer resizes the window for the keyboard, so both platforms need the padding. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header}
-        <PageScroll {...scroll.scrollProps}>
-          <RuleFields form={form} problems={problems} live={live} scroll={scroll} suggestions={suggestions} />
-          {live.advice && <AdviceNotice advice={live.advice} />}
-          <SectionTitle title={t('rules.preview.title')} />
-          <PreviewCard live={live} />
-        </PageScroll>
-        <SaveBar live={live} refusal={refusal} onSave={save} />
-      </KeyboardAvoidingView>
+    <KeyboardPage>
+      {header}
+      <PageScroll {...scroll.scrollProps}>
+        <RuleFields form={form} problems={problems} live={live} scroll={scroll} suggestions={suggestions} />
+        {live.advice && <AdviceNotice advice={live.advice} />}
+        <SectionTitle title={t('rules.preview.title')} />
+        <PreviewCard live={live} />
+      </PageScroll>
+      <SaveBar live={live} refusal={refusal} onSave={save} />
       <LeaveGuard hasChanges={form.dirty && !isFinished} />
-    </Page>
+    </KeyboardPage>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,7 @@
 import type { RuleConditions } from '@kkachi/contract/rule';
 import { useState } from 'react';
 import type { LayoutRectangle, ScrollView, ScrollViewProps, ViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Both minimums share one row. */
 export type FieldRow = Exclude<keyof RuleConditions, 'minComments'>;
@@ -16,7 +17,7 @@ export interface FieldScroll {
 // The page's padding above the card, and a little air.
 const MARGIN = 24;
 
-function createFieldScroll(): FieldScroll {
+function createFieldScroll(animated: boolean): FieldScroll {
   const rows = new Map<FieldRow, LayoutRectangle>();
   let view: ScrollView | null = null;
   let revealed: FieldRow | null = null;
@@ -28,7 +29,7 @@ function createFieldScroll(): FieldScroll {
     if (!row) return;
     // The input comes last in its row, so the end wins where the row does not fit.
     const y = Math.max(Math.min(offset, row.y), row.y + row.height + MARGIN - height);
-    if (y !== offset) view?.scrollTo({ y });
+    if (y !== offset) view?.scrollTo({ y, animated });
   }
 
   return {
@@ -57,5 +58,6 @@ function createFieldScroll(): FieldScroll {
 }
 
 export function useFieldScroll(): FieldScroll {
-  return useState(createFieldScroll)[0];
+  const isStill = useReducedMotion();
+  return useState(() => createFieldScroll(!isStill))[0];
 }
