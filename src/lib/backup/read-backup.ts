@@ -35,17 +35,18 @@ function invalid(cause: BackupFault['cause'], detail?: string): BackupReading {
 export async function readBackup(file: PickedFile): Promise<BackupReading> {
   if (file.size > BACKUP_MAX_BYTES) return invalid('tooLarge');
   const bytes = await file.bytes();
+  const outline = outlineJson(bytes, BACKUP_LIMITS.depth);
+  // A file that is cut short may end inside a letter. Only then a stream, which a phone decodes slowly.
+  const stream = outline === 'unclosed';
   try {
-    // As a stream, so that a file that ends inside a letter is found to be cut short.
-    return readText(new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true }), bytes);
+    return readText(new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream }), outline);
   } catch (error) {
     return invalid(error instanceof SyntaxError ? 'notJson' : 'notText');
   }
 }
 
-function readText(text: string, bytes: Uint8Array): BackupReading {
+function readText(text: string, outline: ReturnType<typeof outlineJson>): BackupReading {
   if (text.trim() === '') return invalid('empty');
-  const outline = outlineJson(bytes, BACKUP_LIMITS.depth);
   if (outline !== 'closed') return invalid(outline === 'tooDeep' ? 'tooDeep' : 'cutShort');
   return readJson(JSON.parse(text));
 }

@@ -1,8 +1,11 @@
+import { aBackup } from '@test/app/backup-files';
 import { aBookmark, aHistory, anAlert, aRule, someBoards } from '@test/app/builders';
 import { connectRelay } from '@test/app/connect-relay';
 import { disk } from '@test/app/fake-file-system';
+import { phoneStorage } from '@test/app/fake-storage';
 import { renderInApp } from '@test/app/render-in-app';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { RestoreHost } from '@/components/backup/RestoreHost';
 import { selectUserData } from '@/lib/backup/select-user-data';
@@ -61,6 +64,28 @@ it('acceptance 11: a backup saved to a folder brings everything back after delet
   expect(selectUserData(store.getState())).toEqual(before);
   expect(relay.rules()).toHaveLength(1);
   expect([...disk.files.keys()]).toEqual([expect.stringMatching(/^content:.*kkachi-backup-[\d-]+\.json$/)]);
+});
+
+it('does not let Cancel close a restore that is already being stored', async () => {
+  await showSettings();
+  disk.picked = `${DOCUMENTS}backup.json`;
+  disk.files.set(disk.picked, new TextEncoder().encode(JSON.stringify(aBackup())));
+  let finishWriting = () => {};
+  const writing = new Promise<void>((resolve) => (finishWriting = resolve));
+  phoneStorage.beforeWrite = () => writing;
+  for (const name of [/^Restore/, 'Replace', 'Cancel']) await press(name);
+
+  expect(screen.getByText('Restore this backup?')).toBeVisible();
+  finishWriting();
+  await screen.findByText('Backup restored');
+});
+
+it('puts the keyboard away, which would cover the choice of where to back up', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await showSettings();
+  await press(/^Backup/);
+
+  expect(dismiss).toHaveBeenCalled();
 });
 
 it('says nothing when the folder picker is cancelled, and says so when the folder refuses the file', async () => {
