@@ -109,6 +109,17 @@ inBothEngines(() => {
     await expect.poll(() => view.styles('#late', 'display')).toEqual(['block']);
   });
 
+  test("ZOD's sponsors go, and the rest of its footer stays", async ({ view }) => {
+    await view.open(
+      `${MOBILE_HEAD}<div class="zod-widgets--deal_partner">Partner deals</div><div class="app-footer">
+      <nav><a href="https://shop.example/"><img alt="Sponsor"></a></nav><nav><a href="/terms">Terms</a></nav></div>`,
+      { url: 'https://zod.kr/deal/1' },
+    );
+    await expect
+      .poll(() => view.styles('.zod-widgets--deal_partner, nav', 'display'))
+      .toEqual(['none', 'none', 'block']);
+  });
+
   test('a box that is named like an ad but holds the post or its comments stays', async ({ view }) => {
     await view.open(`<section class="ad_wrap"><p class="view_content">Post</p></section>
       <section class="ad_banner"><p class="comment_row">Comment</p></section><section class="ad_banner">Ad</section>`);

@@ -77,7 +77,8 @@ const BY_SITE: Record<SiteId, string[]> = {
     '[onclick*="clickBanner"]',
   ],
   arca: ['.ad', '.small-ad', '.left-ad-area', '.vrow:has(.col-ad)'],
-  zod: [],
+  // Its sponsors' strip has scrambled class names, so it is known by its shape.
+  zod: ['.zod-widgets--deal_partner', '.app-footer nav:has(> a[href^="http"] > img)'],
   eomisae: [],
   dealbada: [],
   ozbargain: ['.ads'],
