@@ -13,6 +13,7 @@ import { selectAlertHistory } from '@/lib/alerts/alerts-slice';
 import { useDealUpdates } from '@/lib/alerts/use-deal-updates';
 import { selectRules } from '@/lib/rules/rules-slice';
 import { useAppSelector } from '@/lib/store/hooks';
+import { useIsDrawn } from '@/lib/use-is-drawn';
 import { useNow } from '@/lib/use-now';
 import { themedStyles } from '@/theme/use-theme';
 
@@ -30,6 +31,7 @@ export function AlertsScreen(): ReactNode {
   const styles = useStyles();
   const content = useContentStyle();
   const now = useNow();
+  const isDrawn = useIsDrawn();
   const history = useAppSelector(selectAlertHistory);
   const hasRules = useAppSelector((state) => selectRules(state).length > 0);
   // The entry outlasts the open sheet, which would otherwise empty as it slides away.
@@ -54,7 +56,7 @@ export function AlertsScreen(): ReactNode {
       <AlertsHeader now={now} hasCounts={hasContent} />
       {hasContent ? (
         <FlashList
-          data={history}
+          data={isDrawn ? history : null}
           keyExtractor={({ id }) => id}
           renderItem={renderEntry}
           contentContainerStyle={content}
@@ -66,13 +68,15 @@ export function AlertsScreen(): ReactNode {
             </>
           }
           ListEmptyComponent={
-            <RowGroup>
-              <ListRow
-                icon="file-tray-outline"
-                label={t('alerts.history.emptyTitle')}
-                hint={t('alerts.history.emptyMessage')}
-              />
-            </RowGroup>
+            history.length > 0 ? null : (
+              <RowGroup>
+                <ListRow
+                  icon="file-tray-outline"
+                  label={t('alerts.history.emptyTitle')}
+                  hint={t('alerts.history.emptyMessage')}
+                />
+              </RowGroup>
+            )
           }
         />
       ) : (
