@@ -2,6 +2,7 @@
 import { foldText } from '@kkachi/contract/fold';
 
 import type { listings, posts } from '../db/schema';
+import { isCutFrom } from '../sites/complete-titles';
 import { TIME_PRECISIONS, type ListedPost } from '../sites/listed-post';
 
 export type PostRow = typeof posts.$inferSelect;
@@ -27,7 +28,8 @@ function toStorableCount(count: number): number {
 }
 
 export function mergeListing(seen: ListedPost, stored?: ListingFacts): ListingFacts {
-  const whole = seen.titleCut && stored?.titleCut === false ? stored : undefined;
+  const isKnownWhole = seen.titleCut && stored?.titleCut === false && isCutFrom(seen.title, stored.title);
+  const whole = isKnownWhole ? stored : undefined;
   const { title, titleCut } = whole ?? seen;
   // A mark may have stood in the part of the title that was cut.
   const isMarked = (mark: 'adult' | 'ended' | 'spoiler'): boolean => seen[mark] || (whole?.[mark] ?? false);

@@ -1,5 +1,4 @@
-import { ackBodySchema, alertsReplySchema, type Alert } from '@kkachi/contract/alert';
-import { LIMITS } from '@kkachi/contract/limits';
+import { ackBodySchema, alertsReplySchema, waitSecondsSchema, type Alert } from '@kkachi/contract/alert';
 import { z } from 'zod';
 
 import { addRoute } from './add-route';
@@ -30,7 +29,7 @@ export function addAlertRoutes(api: Api, { devices, inbox, waitingRoom, limits, 
       method: 'get',
       path: '/devices/{deviceId}/alerts',
       summary: 'List unacknowledged alerts, waiting up to `wait` seconds while there are none.',
-      query: z.object({ wait: z.coerce.number().min(0).max(LIMITS.alertWaitSeconds).default(0) }),
+      query: z.object({ wait: waitSecondsSchema }),
       reply: alertsReplySchema,
     },
     async (c, { query: { wait } }) => {

@@ -3,9 +3,9 @@ import {
   boardsReplySchema,
   dealsReplySchema,
   feedPageSchema,
+  pageNumberSchema,
   searchQuerySchema,
 } from '@kkachi/contract/feed';
-import { LIMITS } from '@kkachi/contract/limits';
 import { accepts } from 'hono/accepts';
 import { z } from 'zod';
 
@@ -16,7 +16,7 @@ import { Refusal } from './refusal';
 import { sendJson, sendJsonBytes } from './send';
 
 const params = z.object({ boardId: z.string() });
-const pageQuery = z.object({ page: z.coerce.number().int().min(1).max(LIMITS.feedPage).default(1) });
+const pageQuery = z.object({ page: pageNumberSchema });
 const boardList = z.string().optional().describe('Board ids joined by commas. Unknown ones are skipped.');
 
 function boardOf(c: Call): Board {

@@ -38,3 +38,9 @@ it('replaces a cut title with a whole one', () => {
     titleCut: false,
   });
 });
+
+it('takes an edited title, even a cut one, so that its new words can alert', () => {
+  const stored = mergeListing(buildDeal({ title: '(품절) 충전기', ended: true }));
+  const seen = buildDeal({ title: '삼성 충전기 다시 풀렸네요...', titleCut: true });
+  expect(mergeListing(seen, stored)).toMatchObject({ title: seen.title, ended: false });
+});
