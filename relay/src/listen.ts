@@ -1,14 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-
-import { getRequestListener } from '@hono/node-server';
 
 import { rootCause } from './logger';
 import type { Stoppable } from './repeat';
 import { SettingError } from './settings';
-
-export type Handler = Parameters<typeof getRequestListener>[0];
 
 export interface Listener extends Stoppable {
   url: string;
@@ -28,14 +24,14 @@ const SLOWEST_REQUEST_MS = 15_000;
 const BACKLOG = 4096;
 const STOP_GRACE_MS = 3000;
 
-export async function listen(handler: Handler, { host, port, setBy }: Place): Promise<Listener> {
+export async function listen(handler: RequestListener, { host, port, setBy }: Place): Promise<Listener> {
   const server = createServer(
     {
       keepAliveTimeout: KEEP_ALIVE_MS,
       requestTimeout: SLOWEST_REQUEST_MS,
       connectionsCheckingInterval: 5000,
     },
-    getRequestListener(handler),
+    handler,
   );
   await once(server.listen({ host, port, backlog: BACKLOG }), 'listening').catch((error: unknown) => {
     throw new SettingError(`${setBy} cannot be used: ${rootCause(error).message}`);

@@ -1,3 +1,4 @@
+import { getRequestListener } from '@hono/node-server';
 import type { Logger } from 'pino';
 
 import { expire } from './alerts/expiry';
@@ -92,7 +93,7 @@ export async function startRelay(settings: Settings, overrides: RelayOverrides =
   const metricsUrl =
     metricsPort === undefined
       ? undefined
-      : await serve(createMetricsApp(metrics).fetch, {
+      : await serve(getRequestListener(createMetricsApp(metrics).fetch), {
           host: metricsHost,
           port: metricsPort,
           setBy: 'METRICS_HOST and METRICS_PORT',

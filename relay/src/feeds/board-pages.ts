@@ -31,6 +31,10 @@ export class BoardPages {
     return this.cache.serve({ list: board.id, page }, () => this.refresh(board, page));
   }
 
+  fresh(boardId: string, page: number): CachedPage | undefined {
+    return this.cache.fresh({ list: boardId, page });
+  }
+
   first(boardId: string): CachedPage | undefined {
     return this.cache.get({ list: boardId, page: 1 });
   }

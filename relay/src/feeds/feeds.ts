@@ -14,8 +14,9 @@ import { PageCache } from './page-cache';
 export type { FeedReply };
 
 export interface Feeds {
-  /** Not a promise when the page is cached, which keeps the commonest request cheap. */
   page(board: Board, page: number): FeedReply | Promise<FeedReply>;
+  /** A page's bytes, if it needs no refresh. */
+  freshPage(boardId: string, page: number): Uint8Array | undefined;
   search(board: Board, query: string, page: number): FeedReply | Promise<FeedReply>;
   /** The boards' statuses, refreshed where they have grown old. */
   follow(boards: readonly Board[]): Promise<BoardStatus[]>;
@@ -46,6 +47,7 @@ export function createFeeds({ source, store, pollSeconds, onError, now = Date.no
 
   return {
     page: (board, page) => pages.serve(board, page),
+    freshPage: (boardId, page) => pages.fresh(boardId, page)?.body,
     search(board, query, page) {
       // Named by a keyed hash, so that the text is gone from memory too once the site has answered.
       const key = {

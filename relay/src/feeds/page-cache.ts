@@ -61,8 +61,12 @@ export class PageCache {
   }
 
   serve(key: PageKey, refresh: Refresh): FeedReply | Promise<FeedReply> {
+    return this.fresh(key) ?? this.awaitRefresh(key, refresh);
+  }
+
+  fresh(key: PageKey): CachedPage | undefined {
     const page = this.get(key);
-    return page && page.expiresAt > this.options.now() ? page : this.awaitRefresh(key, refresh);
+    return page && page.expiresAt > this.options.now() ? page : undefined;
   }
 
   refreshOnce(key: PageKey, refresh: Refresh): ReturnType<Refresh> {

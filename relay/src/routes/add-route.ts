@@ -47,10 +47,7 @@ function describe({
   };
 }
 
-/**
- * A route is one handler with no middleware, which Hono calls directly. That saves a cached page much
- * of its time and a held connection much of its memory.
- */
+/** A route is one handler with no middleware, which saves a held connection much of its memory. */
 export function addRoute<Query extends z.ZodObject = never, Body extends z.ZodType = never>(
   api: Api,
   route: Route<Query, Body>,

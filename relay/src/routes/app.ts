@@ -1,11 +1,14 @@
+import type { RequestListener } from 'node:http';
+
+import { getRequestListener } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { cors } from 'hono/cors';
 
-import type { Handler } from '../listen';
 import { addAlertRoutes } from './alert-routes';
 import type { Api, ApiParts } from './api';
 import { addBoardRoutes } from './board-routes';
 import { addDeviceRoutes } from './device-routes';
+import { sendFreshPage } from './fresh-pages';
 import { answerError, Refusal } from './refusal';
 import { addRuleRoutes } from './rule-routes';
 import { addServiceRoutes } from './service-routes';
@@ -28,23 +31,23 @@ function createApi(parts: ApiParts): Api {
 }
 
 /** Calls are timed around Hono, not by a middleware: see `addRoute`. */
-export function createApp(parts: ApiParts): Handler {
+export function createApp(parts: ApiParts): RequestListener {
   const api = createApi(parts);
 
-  function measure(response: Response, route: string, startedAt: number): Response {
-    parts.metrics.requestSeconds.observe(
-      { route, status: response.status },
-      (performance.now() - startedAt) / 1000,
-    );
-    return response;
+  function measure(route: string, status: number, startedAt: number): void {
+    parts.metrics.requestSeconds.observe({ route, status }, (performance.now() - startedAt) / 1000);
   }
 
-  return (request, bindings) => {
+  const answer = getRequestListener(async (request, bindings) => {
     const startedAt = performance.now();
-    const route = ROUTE_WORD.exec(bindings.incoming.url ?? '')?.[1] ?? 'other';
-    const response = api.fetch(request, bindings);
-    return response instanceof Promise
-      ? response.then((settled) => measure(settled, route, startedAt))
-      : measure(response, route, startedAt);
+    const response = await api.fetch(request, bindings);
+    measure(ROUTE_WORD.exec(bindings.incoming.url ?? '')?.[1] ?? 'other', response.status, startedAt);
+    return response;
+  });
+
+  return (incoming, outgoing) => {
+    const startedAt = performance.now();
+    if (sendFreshPage(parts.feeds, incoming, outgoing)) measure('posts', 200, startedAt);
+    else void answer(incoming, outgoing);
   };
 }

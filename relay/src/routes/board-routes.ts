@@ -30,8 +30,7 @@ function boardsIn(list: string): Board[] {
   return [...new Set(list.split(','))].flatMap((id) => findBoard(id) ?? []);
 }
 
-function sendFeed(reply: FeedReply | Promise<FeedReply>): Response | Promise<Response> {
-  if (reply instanceof Promise) return reply.then(sendFeed);
+function sendFeed(reply: FeedReply): Response {
   if (reply.kind === 'busy')
     throw new Refusal('rate_limited', 'Too many people are waiting for this site', reply.retryAfterMs);
   return sendJsonBytes(reply.body);
@@ -48,7 +47,7 @@ export function addBoardRoutes(api: Api, { feeds, recentDeals, limits }: ApiPart
       query: pageQuery,
       reply: feedPageSchema,
     },
-    (c, { query: { page } }) => sendFeed(feeds.page(boardOf(c), page)),
+    async (c, { query: { page } }) => sendFeed(await feeds.page(boardOf(c), page)),
   );
 
   addRoute(
@@ -65,7 +64,7 @@ export function addBoardRoutes(api: Api, { feeds, recentDeals, limits }: ApiPart
       const board = boardOf(c);
       if (!board.searchable) throw new Refusal('not_searchable', 'This board cannot be searched');
       await limits.countAddress('searches', c);
-      return sendFeed(feeds.search(board, q, page));
+      return sendFeed(await feeds.search(board, q, page));
     },
   );
 

@@ -1,18 +1,21 @@
 // Every reply is made here, with plain headers: those set through Hono's context cost a Headers object.
 
-export function sendJsonBytes(
-  body: Uint8Array<ArrayBuffer> | string,
-  moreHeaders?: Record<string, string>,
-  status = 200,
-): Response {
-  const headers = {
+export function replyHeaders(moreHeaders?: Record<string, string>): Record<string, string> {
+  return {
     'Content-Type': 'application/json',
     // Any page may call: there are no cookies, so it can do only what its own secret allows.
     'Access-Control-Allow-Origin': '*',
     'Cache-Control': 'no-store',
     ...moreHeaders,
   };
-  return new Response(body, { status, headers });
+}
+
+export function sendJsonBytes(
+  body: Uint8Array<ArrayBuffer> | string,
+  moreHeaders?: Record<string, string>,
+  status = 200,
+): Response {
+  return new Response(body, { status, headers: replyHeaders(moreHeaders) });
 }
 
 export function sendJson(value: object): Response {

@@ -41,6 +41,21 @@ describeOnBothDatabases('the public routes', (newDatabase) => {
     expect(await deals()).toMatchObject([{ id: newer.id }]);
   });
 
+  it('give a cached page the same reply however its address is spelled', async () => {
+    await relay.poll(buildDeal());
+    const [routed, direct] = await Promise.all(
+      ['?page=1&from=link', '?page=1'].map(async (query) => {
+        const { body, headers } = await callRelay(`${relay.url}/boards/ppomppu-ppomppu/posts${query}`);
+        return {
+          items: feedPageSchema.parse(body).items,
+          headers: { ...Object.fromEntries(headers), date: null },
+        };
+      }),
+    );
+    expect(direct).toEqual(routed);
+    expect(direct!.items).toHaveLength(1);
+  });
+
   it('answer a browser on any origin, errors included', async () => {
     const preflight = await fetch(`${relay.url}/devices/any/rules/any`, {
       method: 'OPTIONS',
