@@ -16,6 +16,13 @@ test('acceptance 2: a board dragged to the top is still there after a restart', 
 }) => {
   await app.open('/', THREE);
   await button(page, 'Edit boards').tap();
+  // The list takes drags once it has measured and placed its rows, sooner than a finger can get there.
+  await expect(
+    page.locator('[style*="position: absolute"]', {
+      has: button(page, 'News'),
+      hasNot: button(page, '뽐뿌게시판'),
+    }),
+  ).toBeVisible();
   const third = (await button(page, 'News').boundingBox())!;
   const first = (await button(page, '뽐뿌게시판').boundingBox())!;
   const x = third.x + third.width + 28;

@@ -12,10 +12,14 @@ export interface AppWiring {
   fetcherUrl: string;
 }
 
+/** A page of the app's origin that does not start the app. */
+export const BLANK_PATH = '/_blank';
+
 /** Serves a web build on its own origin, wired to this relay and fetcher. */
 export function serveApp(build: string, { relayUrl, fetcherUrl }: AppWiring): Promise<Listening> {
   markInUse(build);
   const app = new Hono()
+    .get(BLANK_PATH, (context) => context.html(''))
     .get('/_expo/static/js/*', async (context) => {
       const code = (await readFile(join(build, context.req.path), 'utf8'))
         .replaceAll(PLACEHOLDERS.EXPO_PUBLIC_RELAY_URL, relayUrl)

@@ -4,7 +4,7 @@ import { startFetcher } from '../../dev/fetcher/fetcher';
 import type { Listening } from '../../dev/tools/listen';
 import type { Settings } from '../../src/lib/settings/settings';
 import { storageEntries, type StoreSeed } from '../../test/app/storage-entries';
-import { serveApp } from './app-server';
+import { BLANK_PATH, serveApp } from './app-server';
 import { PERMISSION_KEYS } from './notification-stand-in';
 import { recordNotifications, type Notifications } from './notifications';
 import { watchPage, type PageWatch } from './watch-page';
@@ -67,12 +67,13 @@ export async function driveApp(
     const server = await serveApp(build, { relayUrl, fetcherUrl: fetcher.url });
     started.push(fetcher, server);
     origin = server.url;
-    const localStorage = [
-      ...storageEntries(state).map(([name, value]) => ({ name, value })),
-      { name: PERMISSION_KEYS.current, value: permission },
-      { name: PERMISSION_KEYS.answer, value: answer },
-    ];
-    await page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
+    // Written by this page itself: a storage state set from outside can lose the end of a large seed.
+    await page.goto(origin + BLANK_PATH);
+    await page.evaluate((entries) => void Object.assign(localStorage, entries), {
+      ...Object.fromEntries(storageEntries(state)),
+      [PERMISSION_KEYS.current]: permission,
+      [PERMISSION_KEYS.answer]: answer,
+    });
     await reopen(path);
   }
 
