@@ -37,8 +37,6 @@ const thumbnails = new Map(
 );
 
 /** A picture and a palette, such as `charger-0`. */
-export const THUMBNAIL_NAMES: string[] = [...thumbnails.keys()];
-
 export function drawThumbnail(name: string): string | null {
   return thumbnails.get(name) ?? null;
 }
