@@ -16,13 +16,21 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   trailingIcon?: IconName;
 }
 
+// In dark, the brand tint alone is lost on a field.
+const EDGE_ALPHA = '26';
+
 /** A pill to press. It is drawn 36 high inside a full touch target, so rows need no vertical gap. */
 export function Chip({ label, tone = 'brand', icon, trailingIcon, style, ...rest }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Touchable style={[styles.target, style]} {...rest}>
-      <View style={[styles.pill, { backgroundColor: colors[tintOf(tone)] }]}>
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: colors[tintOf(tone)], borderColor: colors[tone] + EDGE_ALPHA },
+        ]}
+      >
         {icon && <Icon name={icon} color={tone} size="label" />}
         <AppText size="label" weight="semibold" color={tone} style={styles.label}>
           {label}
@@ -41,7 +49,8 @@ const useStyles = themedStyles(({ space }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.tiny,
-    paddingHorizontal: space.medium,
+    paddingHorizontal: space.medium - 1,
+    borderWidth: 1,
     paddingVertical: space.tiny,
     borderRadius: RADIUS.sheet,
   },
