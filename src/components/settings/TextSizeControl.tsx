@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { StepSlider } from '@/components/ui/StepSlider';
 import { Touchable } from '@/components/ui/Touchable';
+import { afterNextFrame } from '@/lib/after-next-frame';
 import { hapticTick } from '@/lib/haptic-tick';
 import { TEXT_SCALES, type TextScale } from '@/lib/settings/settings';
 import { RADIUS } from '@/theme/measures';
@@ -25,14 +26,21 @@ interface LetterButtonProps {
 export function TextSizeControl({ value, onChange }: TextSizeControlProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const step = TEXT_SCALES.indexOf(value);
-  const percent = `${Math.round(value * 100)}%`;
+  // The control moves first, since every text on the screen takes several frames to follow.
+  const [ahead, setAhead] = useState<TextScale | null>(null);
+  const shown = ahead ?? value;
+  const step = TEXT_SCALES.indexOf(shown);
+  const percent = `${Math.round(shown * 100)}%`;
 
   function moveTo(nextStep: number): void {
     const next = TEXT_SCALES[nextStep];
-    if (next === undefined || next === value) return;
+    if (next === undefined || next === shown) return;
     hapticTick();
-    onChange(next);
+    setAhead(next);
+    void afterNextFrame().then(() => {
+      onChange(next);
+      setAhead((latest) => (latest === next ? null : latest));
+    });
   }
 
   return (

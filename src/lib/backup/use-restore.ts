@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { afterNextFrame } from '@/lib/after-next-frame';
 import { report } from '@/lib/report';
 import { useAppDispatch } from '@/lib/store/hooks';
 
@@ -19,11 +20,6 @@ export interface Restore {
   pickFile: () => Promise<void>;
   choose: (mode: RestoreMode) => Promise<void>;
   dismiss: () => void;
-}
-
-/** Lets the tap be answered on screen before thousands of bookmarks are merged. */
-function afterNextFrame(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
 
 export function useRestore(onRestoredWhole: () => void): Restore {
