@@ -29,7 +29,7 @@ const PLANTED: [string, string, RegExp][] = [
     /"Deal" is clipped/,
   ],
   ['an ellipsis in the app’s own words', '<div class="line">Bookmarks</div>', /"Bookmarks" is cut short/],
-  ['a title with no width left', '<div class="line" style="width: 0">Deal</div>', /"Deal" is squeezed/],
+  ['a title with no width left', '<div class="line" style="width: 0">Kettle</div>', /"Kettle" is squeezed/],
   [
     'one of the app’s words on two lines',
     '<div style="width: 60px; overflow-wrap: anywhere">Bookmarks</div>',
