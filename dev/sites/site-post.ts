@@ -12,7 +12,7 @@ export interface SitePost {
   postedAt: number;
   upvotes: number;
   comments: number;
-  /** One of THUMBNAIL_NAMES. */
+  /** A name for `drawThumbnail`. */
   thumbnail: string | null;
   ended?: boolean;
   adult?: boolean;

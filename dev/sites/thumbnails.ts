@@ -36,7 +36,7 @@ const thumbnails = new Map(
   ),
 );
 
-/** A picture and a palette, such as `charger-0`. */
+/** `name` is a picture and a palette, such as `charger-0`. */
 export function drawThumbnail(name: string): string | null {
   return thumbnails.get(name) ?? null;
 }
