@@ -45,15 +45,21 @@ export function foldPost<Post extends MatchablePost>(post: Post): FoldedPost<Pos
   return { ...post, foldedTitle: foldText(post.title) };
 }
 
+export function findKeyword(
+  { foldedTitle }: FoldedPost,
+  keywords: FoldedKeyword[],
+): FoldedKeyword | undefined {
+  return keywords.find(({ folded }) => foldedTitle.includes(folded));
+}
+
 /** The match formula. Counts are judged last, so `below…` means that the post can still get there. */
 export function judgePost(post: FoldedPost, rule: FoldedRule): Verdict {
   if (!rule.sources.has(post.boardId)) return { kind: 'otherSource' };
 
-  const isInTitle = ({ folded }: FoldedKeyword): boolean => post.foldedTitle.includes(folded);
-  const included = rule.include.find(isInTitle);
+  const included = findKeyword(post, rule.include);
   if (!included && rule.include.length > 0) return { kind: 'noKeyword' };
   if (post.adult && rule.adultFilter) return { kind: 'adult' };
-  const excluded = rule.exclude.find(isInTitle);
+  const excluded = findKeyword(post, rule.exclude);
   if (excluded) return { kind: 'excluded', keyword: excluded.original };
 
   if (rule.minUpvotes !== null && post.upvotes < rule.minUpvotes) {

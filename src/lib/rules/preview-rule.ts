@@ -1,5 +1,5 @@
 import type { FeedItem } from '@kkachi/contract/feed';
-import { foldRule, judgePost, type FoldedPost, type Verdict } from '@kkachi/contract/match';
+import { findKeyword, foldRule, judgePost, type FoldedPost, type Verdict } from '@kkachi/contract/match';
 import type { RuleBody } from '@kkachi/contract/rule';
 
 export type FoldedDeal = FoldedPost<FeedItem>;
@@ -68,7 +68,6 @@ export function previewRule(deals: readonly FoldedDeal[], body: RuleBody): RuleP
       minComments: count(judged, hasComments),
       both: count(judged, (deal) => hasUpvotes(deal) && hasComments(deal)),
     },
-    keywordIn: ({ foldedTitle }) =>
-      rule.include.find(({ folded }) => foldedTitle.includes(folded))?.original ?? null,
+    keywordIn: (deal) => findKeyword(deal, rule.include)?.original ?? null,
   };
 }
