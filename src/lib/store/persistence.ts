@@ -2,6 +2,7 @@ import type { Reducer, Store, UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
 
 import { reportAs } from '@/lib/report';
+import { settingsChanged } from '@/lib/settings/settings-slice';
 
 import { loadSlices, type LoadedSlices } from './load-slices';
 import { removeTexts } from './rows';
@@ -52,6 +53,8 @@ export class Persistence {
   async open(): Promise<boolean> {
     const loaded = this.rehydrated ? null : await loadSlices();
     if (loaded?.unreadable.length && !this.rehydrated) {
+      // The explanation is drawn in the person's theme and text size, if those could be read.
+      this.getStore().dispatch(settingsChanged(loaded.states.settings));
       this.getStore().dispatch(storeUnreadable(loaded.unreadable));
       return false;
     }

@@ -52,6 +52,16 @@ describe('a launch', () => {
     expect(phoneStorage.rows).toEqual(before);
   });
 
+  it('keeps the theme and text size while other data is unreadable', async () => {
+    phoneStorage.rows.set('kkachi:bookmarks', 'garbage');
+    const settings = { theme: 'dark', textScale: 1.5 } as const;
+    expect((await launchStore({ settings })).getState()).toMatchObject({
+      storage: { status: 'unreadable' },
+      settings,
+    });
+    expect(phoneStorage.writes).toBe(0);
+  });
+
   it('opens on a retry once storage answers', async () => {
     phoneStorage.beforeRead = refuse;
     const store = await launchStore({ settings: { theme: 'dark' } });
