@@ -5,6 +5,7 @@ import { LIMITS } from '@kkachi/contract/limits';
 import { ruleConditionsSchema } from '@kkachi/contract/rule';
 
 import { renumber, type UserBoard } from '@/lib/boards/user-board';
+import { firstOfEach } from '@/lib/first-of-each';
 import type { AlertRule } from '@/lib/rules/alert-rule';
 import { DEFAULT_SETTINGS, MAX_SPOILER_KEYWORDS, type Settings } from '@/lib/settings/settings';
 import type { UserData } from '@/lib/store/user-data';
@@ -51,11 +52,6 @@ export function planRestore(onPhone: UserData, backup: Backup, mode: RestoreMode
       spoilerKeywordsOverLimit: spoilerKeywords.slice(MAX_SPOILER_KEYWORDS),
     },
   };
-}
-
-function firstOfEach<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
-  const seen = new Set<string>();
-  return items.filter((item) => !seen.has(keyOf(item)) && seen.add(keyOf(item)));
 }
 
 function isSource(boardId: string): boolean {

@@ -2,6 +2,8 @@ import type { FeedItem, FeedPage } from '@kkachi/contract/feed';
 import { latestPostId } from '@kkachi/contract/latest-post';
 import { LIMITS } from '@kkachi/contract/limits';
 
+import { firstOfEach } from '@/lib/first-of-each';
+
 import type { CachedPage } from './cached-page';
 import type { Trouble } from './trouble';
 
@@ -44,8 +46,8 @@ export function startFeed(cached: CachedPage = { items: [], fetchedAt: null }): 
 
 /** Those of `posts` that are not in `listed`, each once. */
 export function unlisted(posts: readonly FeedItem[], listed: readonly FeedItem[] = []): FeedItem[] {
-  const seen = new Set(listed.map(({ id }) => id));
-  return posts.filter(({ id }) => !seen.has(id) && seen.add(id));
+  const listedIds = listed.map(({ id }) => id);
+  return firstOfEach(posts, ({ id }) => id, listedIds);
 }
 
 function withFreshCounts(listed: FeedItem[], fresh: FeedItem[]): FeedItem[] {
