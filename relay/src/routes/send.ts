@@ -1,4 +1,4 @@
-// Every reply is made here, with plain headers: those set through Hono's context cost a Headers object.
+// Every reply gets its headers here, as a plain object: those set through Hono's context cost more.
 
 export function replyHeaders(moreHeaders?: Record<string, string>): Record<string, string> {
   return {
