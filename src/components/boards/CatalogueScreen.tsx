@@ -1,7 +1,7 @@
 import type { Board } from '@kkachi/contract/catalogue';
 import { LIMITS } from '@kkachi/contract/limits';
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/shared/BackHeader';
@@ -13,6 +13,7 @@ import { PageScroll } from '@/components/ui/Page';
 import { boardAdded, boardRemoved, selectBoards } from '@/lib/boards/boards-slice';
 import { filterCatalogue } from '@/lib/boards/catalogue-filter';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useFrameLater } from '@/lib/use-frame-later';
 
 import { CatalogueList } from './CatalogueList';
 
@@ -25,7 +26,7 @@ export function CatalogueScreen(): ReactNode {
   const isFull = added.length >= limit;
   const [isRefusing, setIsRefusing] = useState(false);
   const [text, setText] = useState('');
-  const filter = useDeferredValue(text);
+  const filter = useFrameLater(text);
   const boards = useMemo(() => filterCatalogue(filter), [filter]);
 
   const change = useCallback(

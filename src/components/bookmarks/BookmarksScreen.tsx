@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +10,7 @@ import { PageScroll } from '@/components/ui/Page';
 import { selectBookmarks } from '@/lib/bookmarks/bookmarks-slice';
 import { searchBookmarks } from '@/lib/bookmarks/search-bookmarks';
 import { useAppSelector } from '@/lib/store/hooks';
+import { useFrameLater } from '@/lib/use-frame-later';
 
 import { BookmarkList } from './BookmarkList';
 
@@ -20,7 +21,7 @@ export function BookmarksScreen(): ReactNode {
   const { t } = useTranslation();
   const bookmarks = useAppSelector(selectBookmarks);
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const query = useFrameLater(typed);
   const shown = useMemo(() => searchBookmarks(bookmarks, query), [bookmarks, query]);
   const total = bookmarks.length;
   const tally =
