@@ -5,6 +5,7 @@ import { LIMITS } from '@kkachi/contract/limits';
 import { ruleConditionsSchema } from '@kkachi/contract/rule';
 
 import { renumber, type UserBoard } from '@/lib/boards/user-board';
+import { newestFirst } from '@/lib/bookmarks/bookmark';
 import { firstOfEach } from '@/lib/first-of-each';
 import type { AlertRule } from '@/lib/rules/alert-rule';
 import { DEFAULT_SETTINGS, MAX_SPOILER_KEYWORDS, type Settings } from '@/lib/settings/settings';
@@ -34,20 +35,21 @@ const NOTHING: UserData = { userBoards: [], bookmarks: [], alertRules: [], setti
 export function planRestore(onPhone: UserData, backup: Backup, mode: RestoreMode): RestorePlan {
   const kept = mode === 'merge' ? onPhone : NOTHING;
   const fileRules = backup.alertRules.map(withKnownSources);
+  const usableRules = fileRules.filter(isUsable);
   const boards = mergeBoards(kept.userBoards, backup.userBoards);
-  const rules = mergeRules(kept.alertRules, fileRules.filter(isUsable));
+  const rules = mergeRules(kept.alertRules, usableRules);
   const { spoilerKeywords, ...settings } = mergeSettings(kept.settings, backup.settings);
   return {
     data: {
       userBoards: renumber(boards.slice(0, LIMITS.boardsPerUser)),
-      bookmarks: firstOfEach([...kept.bookmarks, ...backup.bookmarks], ({ postId }) => postId),
+      bookmarks: newestFirst(firstOfEach([...kept.bookmarks, ...backup.bookmarks], ({ postId }) => postId)),
       alertRules: rules.slice(0, LIMITS.rulesPerDevice),
       settings: { ...settings, spoilerKeywords: spoilerKeywords.slice(0, MAX_SPOILER_KEYWORDS) },
     },
     leftOut: {
       unknownBoardIds: findUnknownBoardIds(backup),
       boardIdsOverLimit: boards.slice(LIMITS.boardsPerUser).map(({ boardId }) => boardId),
-      unusableRules: fileRules.filter((rule) => !isUsable(rule)),
+      unusableRules: fileRules.filter((rule) => !usableRules.includes(rule)),
       rulesOverLimit: rules.slice(LIMITS.rulesPerDevice),
       spoilerKeywordsOverLimit: spoilerKeywords.slice(MAX_SPOILER_KEYWORDS),
     },

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { userDataReplaced } from '@/lib/store/shared-actions';
 import type { StoredSlice } from '@/lib/store/stored-slice';
 
-import { bookmarkSchema, newestFirst, withBookmark, type Bookmark } from './bookmark';
+import { bookmarkSchema, withBookmark, type Bookmark } from './bookmark';
 
 const stateSchema = z.object({
   /** Newest first, each post once. */
@@ -27,7 +27,7 @@ const slice = createSlice({
     }),
   },
   extraReducers: (builder) =>
-    builder.addCase(userDataReplaced, (_state, { payload }) => ({ items: newestFirst(payload.bookmarks) })),
+    builder.addCase(userDataReplaced, (_state, { payload }) => ({ items: payload.bookmarks })),
   selectors: { selectBookmarks: (state) => state.items },
 });
 

@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { report, reportAs } from '@/lib/report';
 
@@ -20,6 +22,10 @@ function isCache(name: SliceName): boolean {
   return STORED_SLICES[name].kind === 'cache';
 }
 
+function isSameData(a: object, b?: object): boolean {
+  return b !== undefined && shallowEqual({ ...a, _persist: undefined }, { ...b, _persist: undefined });
+}
+
 function write(slices: Staged): Promise<void> {
   return writeTexts(slices.map(([name, state]) => [STORAGE_PREFIX + name, encodeSlice(name, state)]));
 }
@@ -34,12 +40,14 @@ async function writeMakingRoom(slices: Staged): Promise<void> {
   }
 }
 
-async function writeOrUndo({ states, unreadable }: LoadedSlices, after: StoredState): Promise<void> {
+/** Resolves with what it wrote. */
+async function writeOrUndo({ states, unreadable }: LoadedSlices, after: StoredState): Promise<Staged> {
   const changed = SLICE_NAMES.filter((name) => after[name] !== states[name] && !unreadable.includes(name));
   try {
     await writeMakingRoom(changed.map((name) => [name, after[name]]));
     // Last, because what could not be read cannot be put back.
     await writeMakingRoom(unreadable.map((name) => [name, after[name]]));
+    return [...changed, ...unreadable].map((name) => [name, after[name]]);
   } catch (error) {
     // Only Android writes several keys as one.
     await writeMakingRoom(changed.map((name) => [name, states[name]])).catch(
@@ -52,11 +60,15 @@ async function writeOrUndo({ states, unreadable }: LoadedSlices, after: StoredSt
 export function createSliceWriter(): SliceWriter {
   const staged = new Map<SliceName, object>();
   const takeTurn = oneAtATime();
+  // The store stages a replacement again when it takes it in, which would write megabytes twice.
+  let justReplaced = new Map<SliceName, object>();
 
   async function writeStaged(): Promise<void> {
     const batch = [...staged];
-    await writeMakingRoom(batch.filter(([name]) => !isCache(name)));
-    await write(batch.filter(([name]) => isCache(name))).catch(reportAs('Could not store a cache'));
+    const unwritten = batch.filter(([name, state]) => !isSameData(state, justReplaced.get(name)));
+    justReplaced.clear();
+    await writeMakingRoom(unwritten.filter(([name]) => !isCache(name)));
+    await write(unwritten.filter(([name]) => isCache(name))).catch(reportAs('Could not store a cache'));
     for (const [name, state] of batch) {
       if (staged.get(name) === state) staged.delete(name);
     }
@@ -65,6 +77,9 @@ export function createSliceWriter(): SliceWriter {
   return {
     stage: (name, state) => void staged.set(name, state),
     save: () => takeTurn(writeStaged),
-    replace: (before, after) => takeTurn(() => writeOrUndo(before, after)),
+    replace: (before, after) =>
+      takeTurn(async () => {
+        justReplaced = new Map(await writeOrUndo(before, after));
+      }),
   };
 }

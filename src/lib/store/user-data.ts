@@ -6,6 +6,7 @@ import type { Settings } from '@/lib/settings/settings';
 /** What a backup holds. */
 export interface UserData {
   userBoards: UserBoard[];
+  /** Newest first. */
   bookmarks: Bookmark[];
   alertRules: AlertRule[];
   settings: Settings;

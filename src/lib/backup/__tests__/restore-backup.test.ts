@@ -1,9 +1,10 @@
 import { BOARDS } from '@kkachi/contract/catalogue';
 import { aBackup } from '@test/app/backup-files';
-import { aBookmark, aRule, numberedId, someBoards } from '@test/app/builders';
+import { aBookmark, anAlert, aRule, numberedId, someBoards } from '@test/app/builders';
 import { asyncStorage, phoneStorage } from '@test/app/fake-storage';
 import { launchStore } from '@test/app/launch-store';
 
+import { alertsArrived } from '@/lib/alerts/alerts-slice';
 import type { AppStore } from '@/lib/store/create-store';
 
 import { backupSchema, writeBackup } from '../backup-format';
@@ -52,6 +53,31 @@ it('leaves only what the file holds after a replace', async () => {
     alertRules: [aRule({ syncState: 'pending' })],
     settings: { theme: 'dark', spoilerKeywords: ['결말'] },
   });
+});
+
+it('puts bookmarks newest first, whatever their time zones', async () => {
+  const older = aBookmark({ postId: 'clien:1', savedAt: '2027-01-05T17:00:00+09:00' });
+  const newer = aBookmark({ postId: 'clien:2', savedAt: '2027-01-05T09:00:00Z' });
+  expect(dataOf(await usedPhone({ bookmarks: [older, newer] })).bookmarks).toEqual([newer, older]);
+});
+
+it('writes the bookmarks once', async () => {
+  const store = await usedPhone();
+  const written: string[] = [];
+  phoneStorage.beforeWrite = (keys) => written.push(...keys);
+  await restore(store, 'replace');
+  expect(written.filter((key) => key === 'kkachi:bookmarks')).toHaveLength(1);
+});
+
+it('still stores an unrelated change that storage had refused before it', async () => {
+  const store = await usedPhone();
+  phoneStorage.beforeWrite = () => Promise.reject(new Error('full'));
+  store.dispatch(alertsArrived({ entries: [anAlert()], now: Date.now() }));
+  await expect(store.persistence.saveNow()).rejects.toThrow('full');
+  phoneStorage.beforeWrite = undefined;
+
+  await restore(store, 'replace');
+  expect((await launchStore()).getState().alerts.history).toHaveLength(1);
 });
 
 describe('a merge', () => {
