@@ -2,6 +2,8 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ZodType } from 'zod';
 
 import { getIdentity } from '@/lib/identity/identity';
+import { newId } from '@/lib/new-id';
+import { report } from '@/lib/report';
 
 import { toRelayFailure, type FailureCode } from './relay-failure';
 import { callRelay, type RelayCall } from './transport';
@@ -15,10 +17,21 @@ export interface QueryFailure {
   message: string;
 }
 
+let passingId: string | undefined;
+
+/** The relay keeps nothing under a reader's id, so any will do when the phone's secure store fails. */
+async function readerId(): Promise<string> {
+  try {
+    return (await getIdentity()).deviceId;
+  } catch (error) {
+    report('Could not read the identity', error);
+    return (passingId ??= newId());
+  }
+}
+
 const baseQuery: BaseQueryFn<PublicCall, unknown, QueryFailure> = async ({ reply, ...call }, { signal }) => {
   try {
-    const { deviceId } = await getIdentity();
-    return { data: await callRelay({ ...call, deviceId, signal }, reply) };
+    return { data: await callRelay({ ...call, deviceId: await readerId(), signal }, reply) };
   } catch (error) {
     const { code, message } = toRelayFailure(error);
     return { error: { code, message } };
