@@ -23,7 +23,9 @@ for (const way of ['a swipe', 'the editor']) {
   test(`a rule deleted by ${way} comes back in its place with Undo`, async ({ app, page, relay, touch }) => {
     await app.open('/alerts', { state });
     await page.getByText('Last checked just now').waitFor();
-    if (way === 'a swipe') await touch.swipe(button(page, /^충전기/), { x: -150 });
+    const { y, height } = (await button(page, /^충전기/).boundingBox())!;
+    // Not a flick, after which Chromium takes the next tap to mean "stop".
+    if (way === 'a swipe') await touch.drag(button(page, /^충전기/), { x: 20, y: y + height / 2 });
     else for (const name of [/^충전기/, 'Delete rule']) await button(page, name).tap();
     await expect(page.getByRole('switch')).toHaveCount(1);
 

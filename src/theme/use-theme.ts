@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,15 +13,15 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Makes a hook for a style sheet that is built once per theme, however many rows use it. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  build: (theme: Theme) => Styles,
-): () => Styles {
-  const sheets = new WeakMap<Theme, Styles>();
-  return function useStyles(): Styles {
-    const theme = useTheme();
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
+/** Makes a hook for a style sheet that is built once per theme and variant, however many rows use it. */
+export function themedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+  Variant extends (string | number | boolean | undefined)[] = [],
+>(build: (theme: Theme, ...variant: Variant) => Styles): (...variant: Variant) => Styles {
+  const sheetOf = weakMapMemoize((theme: Theme, ...variant: Variant) =>
+    StyleSheet.create(build(theme, ...variant)),
+  );
+  return function useStyles(...variant: Variant): Styles {
+    return sheetOf(useTheme(), ...variant);
   };
 }

@@ -24,7 +24,7 @@ export function EditableBoard({ board, place, count, onOptions, onRemove }: Edit
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <SwipeToRemove onRemove={onRemove}>
+    <SwipeToRemove itemId={board.id} onRemove={onRemove}>
       <Card style={styles.card}>
         <Touchable
           accessibilityHint={t('boards.edit.rowHint', { place, count })}

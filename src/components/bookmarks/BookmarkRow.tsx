@@ -33,7 +33,7 @@ export const BookmarkRow = memo(function BookmarkRow({
   const siteId = siteIdOf(bookmark);
   return (
     <View style={styles.row}>
-      <SwipeToRemove onRemove={() => onRemove(bookmark)}>
+      <SwipeToRemove itemId={bookmark.postId} onRemove={() => onRemove(bookmark)}>
         <Card style={styles.card}>
           <Touchable onPress={() => onOpen(bookmark)} style={styles.post}>
             {!crowded &&

@@ -10,9 +10,11 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
+import { selectOpenedIds } from '@/lib/feed/opened-slice';
 import type { FilterReason } from '@/lib/feed/post-filter';
 import { formatTimeAgo, joinMeta } from '@/lib/i18n/format';
 import { siteLabel } from '@/lib/i18n/site-label';
+import { useAppSelector } from '@/lib/store/hooks';
 import { themedStyles } from '@/theme/use-theme';
 
 import { Thumbnail } from './Thumbnail';
@@ -20,7 +22,6 @@ import { Thumbnail } from './Thumbnail';
 interface PostCardProps {
   post: FeedItem;
   now: number;
-  isOpened: boolean;
   /** For a list that mixes sites. */
   namesSite: boolean;
   /** Set on a post that a filter caught and the person revealed. */
@@ -35,7 +36,6 @@ const SIDE_BY_SIDE_ZOOM = 2;
 export const PostCard = memo(function PostCard({
   post,
   now,
-  isOpened,
   namesSite,
   caughtBy,
   onOpen,
@@ -43,6 +43,7 @@ export const PostCard = memo(function PostCard({
 }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isOpened = useAppSelector((state) => selectOpenedIds(state).has(post.id));
   const isDimmed = isOpened || post.ended;
   const board = findBoard(post.boardId);
   return (
@@ -62,21 +63,21 @@ export const PostCard = memo(function PostCard({
           >
             {post.title}
           </AppText>
-          <View style={styles.meta}>
-            {post.ended && <Tag label={t('common.ended')} />}
-            {caughtBy && (
-              <Tag tone={caughtBy === 'adult' ? 'danger' : 'warning'} label={t(`feed.marks.${caughtBy}`)} />
-            )}
-            <View style={styles.counts}>
-              <PostMeta
-                post={post}
-                note={joinMeta(
-                  namesSite && board && siteLabel(board.siteId),
-                  formatTimeAgo(post.postedAt, now),
+          <PostMeta
+            post={post}
+            note={joinMeta(namesSite && board && siteLabel(board.siteId), formatTimeAgo(post.postedAt, now))}
+            tags={
+              <>
+                {post.ended && <Tag label={t('common.ended')} />}
+                {caughtBy && (
+                  <Tag
+                    tone={caughtBy === 'adult' ? 'danger' : 'warning'}
+                    label={t(`feed.marks.${caughtBy}`)}
+                  />
                 )}
-              />
-            </View>
-          </View>
+              </>
+            }
+          />
         </View>
         {board && <Thumbnail post={post} referer={board.url} />}
       </Card>
@@ -105,14 +106,6 @@ const useStyles = themedStyles(({ space, zoom }) => {
     },
     words: { flex: isStacked ? undefined : 1, gap: space.tiny + space.hair },
     ended: { textDecorationLine: 'line-through' },
-    meta: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: space.small,
-      rowGap: space.tiny,
-    },
-    counts: { flexShrink: 1 },
     menu: {
       position: 'absolute',
       right: 0,

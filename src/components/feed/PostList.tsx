@@ -1,20 +1,19 @@
 import type { FeedItem } from '@kkachi/contract/feed';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type RefreshControlProps } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useContentStyle } from '@/components/ui/use-content-style';
+import { PageList } from '@/components/ui/PageList';
 import { hasHeldPosts } from '@/lib/feed/feed';
 import { listIdOf } from '@/lib/feed/feed-source';
 import { findFirstOldPost } from '@/lib/feed/last-visit';
-import { selectOpenedIds } from '@/lib/feed/opened-slice';
 import type { FeedHandle } from '@/lib/feed/use-feed';
 import { useFilteredPosts } from '@/lib/feed/use-filtered-posts';
 import { usePaging } from '@/lib/feed/use-paging';
 import { openPost } from '@/lib/post/open-post';
-import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useAppDispatch } from '@/lib/store/hooks';
 import { useNow } from '@/lib/use-now';
 import { themedStyles } from '@/theme/use-theme';
 
@@ -46,9 +45,7 @@ export function PostList({
 }: PostListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const content = useContentStyle();
   const dispatch = useAppDispatch();
-  const openedIds = useAppSelector(selectOpenedIds);
   const now = useNow();
   const list = useRef<FlashListRef<FeedRow>>(null);
   const { source, feed, refresh } = handle;
@@ -78,7 +75,6 @@ export function PostList({
         <PostCard
           post={item}
           now={now}
-          isOpened={openedIds.has(item.id)}
           namesSite={source.kind === 'deals'}
           caughtBy={caught.get(item.id)}
           onOpen={open}
@@ -90,7 +86,7 @@ export function PostList({
 
   return (
     <View style={styles.frame}>
-      <FlashList
+      <PageList
         ref={list}
         data={rows}
         renderItem={renderRow}
@@ -98,11 +94,8 @@ export function PostList({
         getItemType={(row) => (row === 'toolbar' ? row : 'post')}
         onEndReached={paging.onEndReached}
         onEndReachedThreshold={1}
-        drawDistance={250}
         refreshControl={refreshControl}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...content, paddingTop: 0 }}
+        contentContainerStyle={styles.rows}
         ListFooterComponent={
           <>
             {posts.length === 0 && <FeedNote text={t('feed.allHidden')} />}
@@ -126,5 +119,6 @@ export function PostList({
 
 const useStyles = themedStyles(({ space }) => ({
   frame: { flex: 1 },
+  rows: { paddingTop: 0 },
   newPosts: { position: 'absolute', top: space.medium, alignSelf: 'center' },
 }));

@@ -1,10 +1,10 @@
 import type { FeedItem } from '@kkachi/contract/feed';
-import { Image } from 'expo-image';
 import { useReducer, type ReactNode } from 'react';
 
-import { thumbnailSource } from '@/lib/feed/thumbnail-source';
 import { RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
+
+import { SitePicture } from './SitePicture';
 
 interface ThumbnailProps {
   post: FeedItem;
@@ -25,15 +25,7 @@ export function Thumbnail({ post, referer }: ThumbnailProps): ReactNode {
     redraw();
   }
 
-  return (
-    <Image
-      source={thumbnailSource(post.thumbnailUrl, referer)}
-      recyclingKey={post.id}
-      accessibilityLabel=""
-      onError={giveUp}
-      style={styles.picture}
-    />
-  );
+  return <SitePicture url={post.thumbnailUrl} referer={referer} onError={giveUp} style={styles.picture} />;
 }
 
 const useStyles = themedStyles(({ colors, fit }) => ({

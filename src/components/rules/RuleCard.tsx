@@ -14,6 +14,7 @@ import { openRule } from '@/lib/rules/open-editor';
 import { ruleLabel, ruleName } from '@/lib/rules/rule-words';
 import { ruleChanged } from '@/lib/rules/rules-slice';
 import { useAppDispatch } from '@/lib/store/hooks';
+import { useShownAhead } from '@/lib/use-shown-ahead';
 import { themedStyles, useTheme } from '@/theme/use-theme';
 
 import { RuleStatus } from './RuleStatus';
@@ -28,12 +29,11 @@ export const RuleCard = memo(function RuleCard({ rule, failingSources }: RuleCar
   const { t } = useTranslation();
   const { crowded } = useTheme();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const deleteRule = useDeleteRule();
   const look = rule.includeKeywords.length > 0 ? LOOKS.keywords : LOOKS.popular;
 
   return (
-    <SwipeToRemove onRemove={() => deleteRule(rule)}>
+    <SwipeToRemove itemId={rule.id} onRemove={() => deleteRule(rule)}>
       <Card style={styles.card}>
         <Touchable
           accessibilityHint={t('rules.edit')}
@@ -53,16 +53,21 @@ export const RuleCard = memo(function RuleCard({ rule, failingSources }: RuleCar
           </View>
         </Touchable>
         <View style={styles.toggle}>
-          <Toggle
-            label={t('rules.switchNamed', { name: ruleLabel(rule) })}
-            isOn={rule.enabled}
-            onChange={(enabled) => dispatch(ruleChanged({ id: rule.id, enabled }))}
-          />
+          <RuleSwitch rule={rule} />
         </View>
       </Card>
     </SwipeToRemove>
   );
 });
+
+function RuleSwitch({ rule }: Pick<RuleCardProps, 'rule'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isOn, setOn] = useShownAhead(rule.enabled, (enabled) =>
+    dispatch(ruleChanged({ id: rule.id, enabled })),
+  );
+  return <Toggle label={t('rules.switchNamed', { name: ruleLabel(rule) })} isOn={isOn} onChange={setOn} />;
+}
 
 const LOOKS = {
   keywords: { icon: 'pricetag-outline', tone: 'hot' },

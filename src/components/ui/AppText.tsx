@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/theme/palette';
 import { FONT_FAMILIES, type FontWeight, type TypeSize } from '@/theme/typography';
-import { useTheme } from '@/theme/use-theme';
+import { themedStyles, useTheme } from '@/theme/use-theme';
 
 interface TextSpanProps extends TextProps {
   weight?: FontWeight;
@@ -18,7 +18,7 @@ interface AppTextProps extends TextSpanProps {
 }
 
 /** All text in the app. The theme has already applied the phone's font scale, so it is off here. */
-export function AppText({
+export const AppText = memo(function AppText({
   size = 'body',
   weight = 'regular',
   color = 'text',
@@ -27,22 +27,16 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactNode {
-  const theme = useTheme();
+  const styles = useStyles(size, weight, color, chrome, centered);
   return (
     <Text
       allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
-      style={[
-        wholeWords,
-        theme.type(size, chrome ? 'chrome' : 'content'),
-        { fontFamily: FONT_FAMILIES[weight], color: theme.colors[color] },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles.text, style]}
       {...rest}
     />
   );
-}
+});
 
 /** A run inside `AppText` that changes only what it names. */
 export function TextSpan({ weight, color, style, ...rest }: TextSpanProps): ReactNode {
@@ -58,3 +52,22 @@ export function TextSpan({ weight, color, style, ...rest }: TextSpanProps): Reac
 
 // Browsers break Korean between any two syllables unless told to keep words whole.
 const wholeWords = Platform.select({ web: { wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle });
+
+const useStyles = themedStyles(
+  (
+    { colors, type },
+    size: TypeSize,
+    weight: FontWeight,
+    color: ColorName,
+    chrome: boolean,
+    centered: boolean,
+  ) => ({
+    text: {
+      ...wholeWords,
+      ...type(size, chrome ? 'chrome' : 'content'),
+      fontFamily: FONT_FAMILIES[weight],
+      color: colors[color],
+      textAlign: centered ? 'center' : undefined,
+    },
+  }),
+);

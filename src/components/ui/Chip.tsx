@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS } from '@/theme/measures';
 import { tintOf, type Tone } from '@/theme/palette';
-import { themedStyles, useTheme } from '@/theme/use-theme';
+import { themedStyles } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -21,16 +21,10 @@ const EDGE_ALPHA = '26';
 
 /** A pill to press. It is drawn 36 high inside a full touch target, so rows need no vertical gap. */
 export function Chip({ label, tone = 'brand', icon, trailingIcon, style, ...rest }: ChipProps): ReactNode {
-  const { colors } = useTheme();
-  const styles = useStyles();
+  const styles = useStyles(tone);
   return (
     <Touchable style={[styles.target, style]} {...rest}>
-      <View
-        style={[
-          styles.pill,
-          { backgroundColor: colors[tintOf(tone)], borderColor: colors[tone] + EDGE_ALPHA },
-        ]}
-      >
+      <View style={styles.pill}>
         {icon && <Icon name={icon} color={tone} size="label" />}
         <AppText size="label" weight="semibold" color={tone} style={styles.label}>
           {label}
@@ -41,7 +35,7 @@ export function Chip({ label, tone = 'brand', icon, trailingIcon, style, ...rest
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ colors, space }, tone: Tone) => ({
   target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 4 },
   pill: {
     minHeight: 36,
@@ -51,8 +45,10 @@ const useStyles = themedStyles(({ space }) => ({
     gap: space.tiny,
     paddingHorizontal: space.medium - 1,
     borderWidth: 1,
+    borderColor: colors[tone] + EDGE_ALPHA,
     paddingVertical: space.tiny,
     borderRadius: RADIUS.sheet,
+    backgroundColor: colors[tintOf(tone)],
   },
   label: { flexShrink: 1 },
 }));

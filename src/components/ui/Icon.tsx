@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { Text } from 'react-native';
 
 import type { ColorName } from '@/theme/palette';
 import type { TypeSize } from '@/theme/typography';
-import { useTheme } from '@/theme/use-theme';
+import { themedStyles } from '@/theme/use-theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,8 +15,20 @@ interface IconProps {
   size?: number | TypeSize;
 }
 
-export function Icon({ name, color = 'muted', size = 22 }: IconProps): ReactNode {
-  const theme = useTheme();
-  const points = typeof size === 'number' ? theme.fit(size) : Math.round(theme.type(size).fontSize * 1.1);
-  return <Ionicons aria-hidden name={name} size={points} color={theme.colors[color]} />;
-}
+/** A letter of the icon font, which the launch has loaded. The set's own component would restyle each one. */
+export const Icon = memo(function Icon({ name, color = 'muted', size = 22 }: IconProps): ReactNode {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={useStyles(color, size).glyph}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+});
+
+const useStyles = themedStyles(({ colors, fit, type }, color: ColorName, size: number | TypeSize) => ({
+  glyph: {
+    fontFamily: Ionicons.getFontFamily(),
+    fontSize: typeof size === 'number' ? fit(size) : Math.round(type(size).fontSize * 1.1),
+    color: colors[color],
+    userSelect: 'none',
+  },
+}));

@@ -1,6 +1,13 @@
-import { useRef, type ReactNode } from 'react';
-import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { memo, useLayoutEffect, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
@@ -9,53 +16,65 @@ import { DragGuard } from './DragGuard';
 import { Icon } from './Icon';
 
 interface SwipeToRemoveProps {
+  /** A recycling list hands a row that was swiped away to another item, which brings it back. */
+  itemId: string;
   onRemove: () => void;
   /** A card. It must offer removal another way too, for people who cannot swipe. */
   children: ReactNode;
 }
 
+const SLOP = 10;
 const COMMIT_DISTANCE = 96;
+// Short, so that only a deliberate flick removes.
+const FLICK_SECONDS = 0.05;
+const SLIDE = { duration: 160 };
 
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
-  const styles = useStyles();
-  const row = useRef<SwipeableMethods>(null);
+export function SwipeToRemove({ itemId, onRemove, children }: SwipeToRemoveProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const offset = useSharedValue(0);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  function remove(): void {
-    onRemove();
-    // A recycling list hands this row to another item.
-    row.current?.reset();
-  }
+  useLayoutEffect(() => offset.set(0), [itemId, offset]);
+
+  const pan = Gesture.Pan()
+    .activeOffsetX([-SLOP, SLOP])
+    .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+    .onEnd(({ velocityX }, wasReleased) => {
+      const removes = wasReleased && offset.get() + velocityX * FLICK_SECONDS < -COMMIT_DISTANCE;
+      offset.set(
+        withTiming(removes ? -width : 0, SLIDE, (finished) => {
+          if (finished && removes) scheduleOnRN(onRemove);
+        }),
+      );
+    });
 
   return (
-    <ReanimatedSwipeable
-      ref={row}
-      rightThreshold={COMMIT_DISTANCE}
-      overshootRight={false}
-      onSwipeableOpen={remove}
-      renderRightActions={(progress) => <Bin progress={progress} />}
-      containerStyle={styles.row}
-    >
-      <DragGuard>{children}</DragGuard>
-    </ReanimatedSwipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        <Bin offset={offset} />
+        <Animated.View style={slide}>
+          <DragGuard>{children}</DragGuard>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
-function Bin({ progress }: { progress: SharedValue<number> }): ReactNode {
+const Bin = memo(function Bin({ offset }: { offset: SharedValue<number> }): ReactNode {
   const styles = useStyles();
   // At rest it would show as a red fringe around the card's corners.
-  const reveal = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+  const reveal = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
   return (
     <Animated.View aria-hidden style={[styles.bin, reveal]}>
       <Icon name="trash-outline" color="danger" />
     </Animated.View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, space }) => ({
-  // The default would cut off the card's shadow.
-  row: { overflow: 'visible' },
   bin: {
-    flex: 1,
+    position: 'absolute',
+    inset: 0,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.wide,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS } from '@/theme/measures';
 import { tintOf, type Tone } from '@/theme/palette';
-import { themedStyles, useTheme } from '@/theme/use-theme';
+import { themedStyles } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,10 +16,9 @@ interface TagProps {
 
 /** A status pill that cannot be pressed. */
 export function Tag({ label, tone = 'muted', icon }: TagProps): ReactNode {
-  const { colors } = useTheme();
-  const styles = useStyles();
+  const styles = useStyles(tone);
   return (
-    <View style={[styles.tag, { backgroundColor: colors[tintOf(tone)] }]}>
+    <View style={styles.tag}>
       {icon && <Icon name={icon} color={tone} size="caption" />}
       <AppText size="caption" weight="semibold" color={tone} style={styles.label}>
         {label}
@@ -28,7 +27,7 @@ export function Tag({ label, tone = 'muted', icon }: TagProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ colors, space }, tone: Tone) => ({
   tag: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -37,6 +36,7 @@ const useStyles = themedStyles(({ space }) => ({
     paddingHorizontal: space.small + space.hair,
     paddingVertical: space.tiny,
     borderRadius: RADIUS.card,
+    backgroundColor: colors[tintOf(tone)],
   },
   label: { flexShrink: 1 },
 }));

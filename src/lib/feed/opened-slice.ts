@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { postOpened } from '@/lib/post/post-opened';
@@ -19,8 +19,10 @@ const slice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(postOpened, ({ postIds }, { payload: { postId } }) => ({
-        postIds: [...postIds.filter((id) => id !== postId), postId].slice(-OPENED_POSTS_KEPT),
+      .addCase(postOpened, (state, { payload: { postId } }) => ({
+        postIds: [...original(state)!.postIds.filter((id) => id !== postId), postId].slice(
+          -OPENED_POSTS_KEPT,
+        ),
       }))
       .addCase(historyCleared, () => initialState),
 });

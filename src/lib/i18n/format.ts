@@ -1,12 +1,23 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kkachi/contract/limits';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { i18n } from './i18n';
 
 // English and Korean group digits alike.
 const counts = new Intl.NumberFormat('en');
 
+type CountedKey = `common.${'upvotes' | 'comments' | `time.${'minutes' | 'hours' | 'days'}`}`;
+
+// Every row that scrolls in asks for the same few of these, and Intl is slow to give them.
+const groupedDigits = weakMapMemoize((count: number) => counts.format(count));
+const wordedIn = weakMapMemoize((lng: string, key: CountedKey, count: number) => i18n.t(key, { lng, count }));
+
 export function formatCount(count: number): string {
-  return counts.format(count);
+  return groupedDigits(count);
+}
+
+export function countInWords(key: CountedKey, count: number): string {
+  return wordedIn(i18n.language, key, count);
 }
 
 export function formatDate(timestamp: string): string {
@@ -20,9 +31,9 @@ export function formatDate(timestamp: string): string {
 export function formatTimeAgo(timestamp: string, now: number): string {
   const age = now - Date.parse(timestamp);
   if (age < MINUTE_MS) return i18n.t('common.time.now');
-  if (age < HOUR_MS) return i18n.t('common.time.minutes', { count: Math.floor(age / MINUTE_MS) });
-  if (age < DAY_MS) return i18n.t('common.time.hours', { count: Math.floor(age / HOUR_MS) });
-  if (age < 7 * DAY_MS) return i18n.t('common.time.days', { count: Math.floor(age / DAY_MS) });
+  if (age < HOUR_MS) return countInWords('common.time.minutes', Math.floor(age / MINUTE_MS));
+  if (age < DAY_MS) return countInWords('common.time.hours', Math.floor(age / HOUR_MS));
+  if (age < 7 * DAY_MS) return countInWords('common.time.days', Math.floor(age / DAY_MS));
   return formatDate(timestamp);
 }
 
