@@ -21,6 +21,7 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual('./fake-bottom-sheet'),
 }));
 // The app loads its fonts before any screen. Otherwise each icon loads its own, and redraws outside `act`.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useLocales } from 'expo-localization';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
+import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/Toast';
 import { chooseLanguage, i18n } from '@/lib/i18n/i18n';
 import { useSetting } from '@/lib/settings/use-setting';
@@ -27,7 +27,7 @@ export function AppProviders({ store, children }: AppProvidersProps): ReactNode 
       <ChosenTheme>
         <GestureHandlerRootView>
           <ToastHost>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetHost>{children}</SheetHost>
           </ToastHost>
         </GestureHandlerRootView>
       </ChosenTheme>

@@ -1,12 +1,10 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from 'expo-router/react-navigation';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { memo, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +14,7 @@ import { themedStyles } from '@/theme/use-theme';
 import { AppText } from './AppText';
 import { FocusTrap } from './FocusTrap';
 import { IconButton } from './IconButton';
+import { SheetBackdrop } from './SheetHost';
 import { useAndroidBack } from './use-android-back';
 import { useContentStyle } from './use-content-style';
 import { useSheetModal } from './use-sheet-modal';
@@ -30,7 +29,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }: SheetProps): ReactNode {
+/** Costs its screen nothing until it is first opened. */
+export function Sheet(props: SheetProps): ReactNode {
+  const [wasOpened, setWasOpened] = useState(props.isOpen);
+  if (props.isOpen && !wasOpened) setWasOpened(true);
+  return wasOpened && <SheetModal {...props} />;
+}
+
+function SheetModal({ isOpen, onClose, title, subtitle, closeLabel, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const content = useContentStyle();
   const { top } = useSafeAreaInsets();
@@ -46,60 +52,54 @@ export function Sheet({ isOpen, onClose, title, subtitle, closeLabel, children }
   );
 
   return (
-    <BottomSheetModal
-      {...modal}
-      maxDynamicContentSize={(height - top) * 0.88}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      // By default the whole sheet is one element, and a screen reader cannot reach its rows.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <FocusTrap onEscape={onClose}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={[content, styles.body]}
-          >
-            <View style={styles.heading}>
-              <AppText role="heading" aria-level={2} size="title" weight="bold" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={closeLabel} onPress={() => onClose()} style={styles.close} />
+    <StillWhileClosing isOpen={isOpen}>
+      <BottomSheetModal
+        {...modal}
+        maxDynamicContentSize={(height - top) * 0.88}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        // By default the whole sheet is one element, and a screen reader cannot reach its rows.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <FocusTrap onEscape={onClose}>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={onClose}
+              style={[content, styles.body]}
+            >
+              <View style={styles.heading}>
+                <AppText role="heading" aria-level={2} size="title" weight="bold" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={closeLabel} onPress={() => onClose()} style={styles.close} />
+              </View>
+              {subtitle !== undefined && (
+                <AppText size="label" color="muted" style={styles.subtitle}>
+                  {subtitle}
+                </AppText>
+              )}
+              {children}
             </View>
-            {subtitle !== undefined && (
-              <AppText size="label" color="muted" style={styles.subtitle}>
-                {subtitle}
-              </AppText>
-            )}
-            {children}
-          </View>
-        </FocusTrap>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          </FocusTrap>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+    </StillWhileClosing>
   );
 }
 
-function Backdrop({ style, ...rest }: BottomSheetBackdropProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <BottomSheetBackdrop
-      {...rest}
-      style={[style, styles.scrim]}
-      opacity={1}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    />
-  );
-}
+/** Drawing the sheet again would only delay the slide. */
+const StillWhileClosing = memo(
+  function StillWhileClosing({ children }: Pick<SheetProps, 'isOpen' | 'children'>): ReactNode {
+    return children;
+  },
+  (_before, { isOpen }) => !isOpen,
+);
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
@@ -110,7 +110,6 @@ function Handle(): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors, space }) => ({
-  scrim: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

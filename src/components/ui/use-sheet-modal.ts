@@ -1,6 +1,8 @@
 import type { BottomSheetModal, BottomSheetModalProps } from '@gorhom/bottom-sheet';
-import { useEffect, useReducer, useRef, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useReducer, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useSetSheetStage } from './SheetHost';
 
 interface ModalProps extends Pick<BottomSheetModalProps, 'onChange' | 'onDismiss'> {
   ref: RefObject<BottomSheetModal | null>;
@@ -14,6 +16,13 @@ export function useSheetModal(isOpen: boolean, onClose: () => void): ModalProps 
   const ref = useRef<BottomSheetModal>(null);
   const phase = useRef<'closed' | 'open' | 'closing'>('closed');
   const [closings, countClosing] = useReducer((count: number) => count + 1, 0);
+  const setStage = useSetSheetStage();
+
+  useLayoutEffect(() => {
+    if (!isOpen) return undefined;
+    setStage('arriving');
+    return () => setStage('closed');
+  }, [isOpen, setStage]);
 
   useEffect(() => {
     if (isOpen && phase.current === 'closed') {
@@ -30,6 +39,7 @@ export function useSheetModal(isOpen: boolean, onClose: () => void): ModalProps 
   return {
     ref,
     onChange(index) {
+      if (index >= 0 && phase.current === 'open') setStage('open');
       // A sheet that is dismissed before it has been measured opens all the same.
       if (index >= 0 && phase.current === 'closing') ref.current?.dismiss();
     },

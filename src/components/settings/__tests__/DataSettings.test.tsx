@@ -38,12 +38,16 @@ async function press(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+async function backUp(choice: string) {
+  await press(/^Backup/);
+  await press(choice);
+}
+
 it('acceptance 11: a backup saved to a folder brings everything back after deleting all data', async () => {
   const store = await showSettings();
   const before = selectUserData(store.getState());
   disk.picked = DOCUMENTS;
-  await press(/^Backup/);
-  await press('Save to a folder');
+  await backUp('Save to a folder');
   await screen.findByText('Backup saved');
 
   await press(/^Delete all data/);
@@ -91,18 +95,18 @@ it('puts the keyboard away, which would cover the choice of where to back up', a
 it('says nothing when the folder picker is cancelled, and says so when the folder refuses the file', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   await showSettings();
-  await press('Save to a folder');
+  await backUp('Save to a folder');
   expect(screen.queryByText(/Backup saved|Could not save/)).toBeNull();
 
   disk.picked = 'content://ejected-card/';
-  await press('Save to a folder');
+  await backUp('Save to a folder');
   expect(await screen.findByText(/Could not save the backup/)).toBeVisible();
 });
 
 it('shares a backup as a file, of which deleting all data leaves no copy', async () => {
   await showSettings();
-  await press('Send to another app');
-  await press('Send to another app');
+  await backUp('Send to another app');
+  await backUp('Send to another app');
   await waitFor(() => expect(disk.shared).toHaveLength(2));
   expect(disk.files.size).toBe(1);
 

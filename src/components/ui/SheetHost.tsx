@@ -1,0 +1,73 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModalProvider,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { themedStyles } from '@/theme/use-theme';
+
+type Stage = 'closed' | 'arriving' | 'open';
+type SetStage = (stage: Stage) => void;
+
+const FADING_IN = { opacity: 1, transitionProperty: 'opacity', transitionDuration: 200 } as const;
+const GONE = { ...FADING_IN, opacity: 0, transitionDuration: 0 };
+
+const StageContext = createContext<Stage>('closed');
+const SetStageContext = createContext<SetStage | null>(null);
+
+export function useSetSheetStage(): SetStage {
+  const setStage = useContext(SetStageContext);
+  if (!setStage) throw new Error('A Sheet needs a SheetHost above it');
+  return setStage;
+}
+
+/** Draws sheets above the screens. A sheet takes several frames to build, so the screens dim without waiting. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const [stage, setStage] = useState<Stage>('closed');
+  const isCovered = stage !== 'closed';
+  return (
+    <SetStageContext value={setStage}>
+      <StageContext value={stage}>
+        <BottomSheetModalProvider>
+          <View
+            collapsable={false}
+            accessibilityElementsHidden={isCovered}
+            importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+            style={styles.screens}
+          >
+            {children}
+          </View>
+          <Animated.View style={[styles.early, stage === 'arriving' ? FADING_IN : GONE]} />
+        </BottomSheetModalProvider>
+      </StageContext>
+    </SetStageContext>
+  );
+}
+
+/** Takes over the dimming once the sheet is up, and from then on follows it. */
+export function SheetBackdrop({ style, ...rest }: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
+  const hasArrived = useContext(StageContext) !== 'arriving';
+  return (
+    <BottomSheetBackdrop
+      {...rest}
+      style={[style, hasArrived && styles.scrim]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  screens: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  early: { position: 'absolute', inset: 0, backgroundColor: colors.scrim, pointerEvents: 'none' },
+}));
