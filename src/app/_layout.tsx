@@ -7,6 +7,7 @@ import { CrashScreen } from '@/components/shell/CrashScreen';
 import { LaunchGate } from '@/components/shell/LaunchGate';
 import { RootStack } from '@/components/shell/RootStack';
 import { SaveWarning } from '@/components/shell/SaveWarning';
+import { ScreenPreloader } from '@/components/shell/ScreenPreloader';
 import { store } from '@/lib/store/store';
 
 void preventAutoHideAsync();
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactNode {
       <LaunchGate>
         <RootStack />
         <SaveWarning />
+        <ScreenPreloader />
       </LaunchGate>
     </AppProviders>
   );

@@ -2,7 +2,7 @@ import { router, useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PostScreen } from '@/components/post/PostScreen';
+import { OpeningPost } from '@/components/post/OpeningPost';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { wasOpenedInApp } from '@/lib/post/open-post';
 import { postFromRoute } from '@/lib/post/post-from-route';
@@ -11,7 +11,7 @@ export default function PostRoute(): ReactNode {
   const { t } = useTranslation();
   // useLocalSearchParams decodes a second time, which would change an address that holds escapes.
   const post = postFromRoute(useRoute().params, wasOpenedInApp);
-  if (post) return <PostScreen key={post.url} post={post} />;
+  if (post) return <OpeningPost key={post.url} post={post} />;
   return (
     <DeadEnd
       icon="link-outline"

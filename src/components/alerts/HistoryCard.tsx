@@ -30,7 +30,11 @@ export const HistoryCard = memo(function HistoryCard({ entry, now, onExclude }: 
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const rule = useAppSelector((state) => selectRule(state, entry.ruleId));
+  // Only its label, or every card would be drawn again as the rule is switched and synced.
+  const ruleName = useAppSelector((state) => {
+    const rule = selectRule(state, entry.ruleId);
+    return rule && ruleLabel(rule);
+  });
   const filter = useAppSelector((state) => filterReason(entry, state.settings));
   // An id rather than a flag, because the list hands this card to other entries.
   const [revealedId, setRevealedId] = useState<string | null>(null);
@@ -72,7 +76,7 @@ export const HistoryCard = memo(function HistoryCard({ entry, now, onExclude }: 
               <View style={styles.rule}>
                 <Icon name="notifications-outline" size="caption" />
                 <AppText size="caption" color="muted" style={styles.ruleName}>
-                  {rule ? ruleLabel(rule) : t('alerts.history.deletedRule')}
+                  {ruleName ?? t('alerts.history.deletedRule')}
                 </AppText>
               </View>
             </View>
@@ -83,7 +87,7 @@ export const HistoryCard = memo(function HistoryCard({ entry, now, onExclude }: 
         {!entry.read && (
           <View accessible role="img" aria-label={t('alerts.history.unread')} style={styles.dot} />
         )}
-        {rule && !hiddenBy && (
+        {ruleName !== undefined && !hiddenBy && (
           <IconButton
             icon="ellipsis-vertical"
             label={t('alerts.history.options', { title })}

@@ -1,11 +1,8 @@
 import type { Board } from '@kkachi/contract/catalogue';
-import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
-import { HeaderBand, HeaderButton } from '@/components/ui/HeaderBand';
-import { Page } from '@/components/ui/Page';
 import { useAndroidBack } from '@/components/ui/use-android-back';
 import { useContentStyle } from '@/components/ui/use-content-style';
 import { hapticTick } from '@/lib/haptic-tick';
@@ -21,8 +18,7 @@ interface BoardEditorProps {
   onDone: () => void;
 }
 
-export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
-  const { t } = useTranslation();
+export const BoardEditor = memo(function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
   const { space } = useTheme();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const edits = useBoardEdits();
@@ -44,20 +40,7 @@ export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
   );
 
   return (
-    <Page>
-      <HeaderBand
-        title={t('boards.edit.title')}
-        subtitle={t('boards.edit.hint')}
-        actions={
-          <HeaderButton
-            icon="checkmark"
-            fill="onHeader"
-            color="headerStart"
-            label={t('common.done')}
-            onPress={onDone}
-          />
-        }
-      />
+    <>
       <Animated.ScrollView ref={scroller} contentContainerStyle={useContentStyle()}>
         <Sortable.Grid
           data={useScreenfulFirst(boards)}
@@ -83,6 +66,6 @@ export function BoardEditor({ boards, onDone }: BoardEditorProps): ReactNode {
           onClose={() => setOptions({ ...options, isOpen: false })}
         />
       )}
-    </Page>
+    </>
   );
-}
+});

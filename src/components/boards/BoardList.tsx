@@ -1,5 +1,4 @@
 import type { Board } from '@kkachi/contract/catalogue';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +7,8 @@ import { View } from 'react-native';
 import { keyByPlace } from '@/components/shared/key-by-place';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { PageList } from '@/components/ui/PageList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useContentStyle } from '@/components/ui/use-content-style';
 import type { BoardActivity } from '@/lib/boards/use-board-activity';
 import { ALL_DEALS } from '@/lib/feed/feed-source';
 import { themedStyles } from '@/theme/use-theme';
@@ -40,7 +39,7 @@ export const BoardList = memo(function BoardList({
   const styles = useStyles();
   const dealBoardCount = boards.filter(({ group }) => group === 'deal').length;
   return (
-    <FlashList
+    <PageList
       data={boards}
       keyExtractor={keyByPlace}
       renderItem={({ item }) => (
@@ -50,8 +49,6 @@ export const BoardList = memo(function BoardList({
           isFailing={failingIds.includes(item.id)}
         />
       )}
-      contentContainerStyle={useContentStyle()}
-
       ListHeaderComponent={
         <View style={styles.top}>
           {dealBoardCount > 0 && (

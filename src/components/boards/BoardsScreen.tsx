@@ -1,5 +1,5 @@
-import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,6 +9,7 @@ import { selectBoards } from '@/lib/boards/boards-slice';
 import { useBoardActivity } from '@/lib/boards/use-board-activity';
 import { joinMeta } from '@/lib/i18n/format';
 import { useAppSelector } from '@/lib/store/hooks';
+import { useIsInView } from '@/lib/use-is-in-view';
 
 import { BoardEditor } from './BoardEditor';
 import { BoardList } from './BoardList';
@@ -20,10 +21,13 @@ function openCatalogue(): void {
 export function BoardsScreen(): ReactNode {
   const { t } = useTranslation();
   const boards = useAppSelector(selectBoards);
-  const isFocused = useIsFocused();
-  const { unreadIds, failingIds } = useBoardActivity(isFocused);
+  const isInView = useIsInView();
+  const { unreadIds, failingIds } = useBoardActivity(isInView);
   const [isEditing, setIsEditing] = useState(false);
-  if (isEditing && (boards.length === 0 || !isFocused)) setIsEditing(false);
+  if (isEditing && (boards.length === 0 || !isInView)) setIsEditing(false);
+  const stopEditing = useCallback(() => setIsEditing(false), []);
+  // The header changes first, since sixty rows that can be dragged are slow to build and to take down.
+  const areRowsEditable = useDeferredValue(isEditing);
 
   if (boards.length === 0) {
     return (
@@ -40,28 +44,47 @@ export function BoardsScreen(): ReactNode {
       </Page>
     );
   }
-  if (isEditing) return <BoardEditor boards={boards} onDone={() => setIsEditing(false)} />;
 
   return (
     <Page>
-      <HeaderBand
-        title={t('common.tabs.boards')}
-        subtitle={joinMeta(
-          t('boards.count', { count: boards.length }),
-          unreadIds.length > 0 && t('boards.withNewPosts', { count: unreadIds.length }),
-        )}
-        actions={
-          <>
+      {isEditing ? (
+        <HeaderBand
+          title={t('boards.edit.title')}
+          subtitle={t('boards.edit.hint')}
+          actions={
             <HeaderButton
-              icon="create-outline"
-              label={t('boards.edit.title')}
-              onPress={() => setIsEditing(true)}
+              icon="checkmark"
+              fill="onHeader"
+              color="headerStart"
+              label={t('common.done')}
+              onPress={stopEditing}
             />
-            <HeaderButton icon="add" label={t('boards.add')} onPress={openCatalogue} />
-          </>
-        }
-      />
-      <BoardList boards={boards} unreadIds={unreadIds} failingIds={failingIds} />
+          }
+        />
+      ) : (
+        <HeaderBand
+          title={t('common.tabs.boards')}
+          subtitle={joinMeta(
+            t('boards.count', { count: boards.length }),
+            unreadIds.length > 0 && t('boards.withNewPosts', { count: unreadIds.length }),
+          )}
+          actions={
+            <>
+              <HeaderButton
+                icon="create-outline"
+                label={t('boards.edit.title')}
+                onPress={() => setIsEditing(true)}
+              />
+              <HeaderButton icon="add" label={t('boards.add')} onPress={openCatalogue} />
+            </>
+          }
+        />
+      )}
+      {areRowsEditable ? (
+        <BoardEditor boards={boards} onDone={stopEditing} />
+      ) : (
+        !isEditing && <BoardList boards={boards} unreadIds={unreadIds} failingIds={failingIds} />
+      )}
     </Page>
   );
 }

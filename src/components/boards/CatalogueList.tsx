@@ -1,14 +1,14 @@
 import type { Board } from '@kkachi/contract/catalogue';
 import { MINUTE_MS } from '@kkachi/contract/limits';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { keyByPlace } from '@/components/shared/key-by-place';
 import { ListRow } from '@/components/ui/ListRow';
+import { PageList } from '@/components/ui/PageList';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useContentStyle } from '@/components/ui/use-content-style';
 import { useBoardStatusesQuery } from '@/lib/relay/board-statuses';
 
 import { CatalogueRow } from './CatalogueRow';
@@ -49,14 +49,11 @@ export function CatalogueList({ boards, added, onChange, onRequest }: CatalogueL
   useEffect(() => list.current?.scrollToTop({ animated: false }), [boards]);
 
   return (
-    <FlashList
+    <PageList
       ref={list}
       data={boards}
       renderItem={renderBoard}
       keyExtractor={keyByPlace}
-      contentContainerStyle={useContentStyle()}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       ListFooterComponent={
         <RowGroup>
           <ListRow

@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/shared/BackHeader';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderSearch } from '@/components/ui/HeaderSearch';
@@ -12,7 +13,7 @@ import { KeyboardPage } from '@/components/ui/KeyboardPage';
 import { PageScroll } from '@/components/ui/Page';
 import { boardAdded, boardRemoved, selectBoards } from '@/lib/boards/boards-slice';
 import { filterCatalogue } from '@/lib/boards/catalogue-filter';
-import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useAppSelector, useAppStore } from '@/lib/store/hooks';
 import { useFrameLater } from '@/lib/use-frame-later';
 
 import { CatalogueList } from './CatalogueList';
@@ -21,9 +22,8 @@ const limit = LIMITS.boardsPerUser;
 
 export function CatalogueScreen(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const added = useAppSelector(selectBoards);
-  const isFull = added.length >= limit;
   const [isRefusing, setIsRefusing] = useState(false);
   const [text, setText] = useState('');
   const filter = useFrameLater(text);
@@ -31,10 +31,10 @@ export function CatalogueScreen(): ReactNode {
 
   const change = useCallback(
     ({ id }: Board, isAdded: boolean) => {
-      if (isAdded && isFull) setIsRefusing(true);
+      if (isAdded && selectBoards(getState()).length >= limit) setIsRefusing(true);
       else dispatch(isAdded ? boardAdded(id) : boardRemoved(id));
     },
-    [dispatch, isFull],
+    [dispatch, getState],
   );
 
   return (
@@ -52,12 +52,14 @@ export function CatalogueScreen(): ReactNode {
         />
       </BackHeader>
       {boards.length > 0 ? (
-        <CatalogueList
-          boards={boards}
-          added={added}
-          onChange={change}
-          onRequest={() => router.navigate('/request')}
-        />
+        <AfterFirstFrame>
+          <CatalogueList
+            boards={boards}
+            added={added}
+            onChange={change}
+            onRequest={() => router.navigate('/request')}
+          />
+        </AfterFirstFrame>
       ) : (
         <PageScroll>
           <EmptyState

@@ -12,6 +12,7 @@ import { selectBoards, selectDealBoards } from '@/lib/boards/boards-slice';
 import { useBoardActivity } from '@/lib/boards/use-board-activity';
 import { ALL_DEALS } from '@/lib/feed/feed-source';
 import { useAppSelector } from '@/lib/store/hooks';
+import { useShownAhead } from '@/lib/use-shown-ahead';
 
 import { AllDealsRow, BoardRow } from './BoardRow';
 import { UnreadDot } from './UnreadDot';
@@ -53,8 +54,9 @@ export function QuickMenu({ isOpen, onClose, ...choices }: QuickMenuProps): Reac
   );
 }
 
-function Choices({ currentId, onChoose }: ChoicesProps): ReactNode {
+function Choices(props: ChoicesProps): ReactNode {
   const { t } = useTranslation();
+  const [currentId, onChoose] = useShownAhead(props.currentId, props.onChoose);
   const boards = useScreenfulFirst(useAppSelector(selectBoards));
   const dealBoards = useAppSelector(selectDealBoards);
   const { unreadIds, failingIds } = useBoardActivity(true);

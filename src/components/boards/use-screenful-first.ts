@@ -1,10 +1,11 @@
 import type { Board } from '@kkachi/contract/catalogue';
-
-import { useIsDrawn } from '@/lib/use-is-drawn';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 const SCREENFUL = 12;
 
-/** For a list that cannot recycle its rows: the boards in sight now, and the rest a frame later. */
+/** For a list that cannot recycle its rows: the boards in sight now, and the rest once those are drawn. */
 export function useScreenfulFirst(boards: Board[]): Board[] {
-  return useIsDrawn() || boards.length <= SCREENFUL ? boards : boards.slice(0, SCREENFUL);
+  const [isWhole, setIsWhole] = useState(boards.length <= SCREENFUL);
+  useEffect(() => startTransition(() => setIsWhole(true)), []);
+  return useMemo(() => (isWhole ? boards : boards.slice(0, SCREENFUL)), [boards, isWhole]);
 }

@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { keyByPlace } from '@/components/shared/key-by-place';
+import { PageList } from '@/components/ui/PageList';
 import { useToast } from '@/components/ui/Toast';
-import { useContentStyle } from '@/components/ui/use-content-style';
 import type { Bookmark } from '@/lib/bookmarks/bookmark';
 import { bookmarkAdded, bookmarkRemoved } from '@/lib/bookmarks/bookmarks-slice';
 import { openPost } from '@/lib/post/open-post';
@@ -19,7 +18,7 @@ interface BookmarkListProps {
   query: string;
 }
 
-export function BookmarkList({ bookmarks, query }: BookmarkListProps): ReactNode {
+export const BookmarkList = memo(function BookmarkList({ bookmarks, query }: BookmarkListProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -41,14 +40,12 @@ export function BookmarkList({ bookmarks, query }: BookmarkListProps): ReactNode
   );
 
   return (
-    <FlashList
+    <PageList
       ref={list}
       data={bookmarks}
-      keyExtractor={keyByPlace}
+      // The list holds a key still on screen: the top, so that a new bookmark shows, and no row across searches.
+      keyExtractor={({ postId }, index) => (index === 0 ? 'top' : `${query} ${postId}`)}
       renderItem={({ item }) => <BookmarkRow bookmark={item} now={now} onOpen={open} onRemove={remove} />}
-      contentContainerStyle={useContentStyle()}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
-}
+});

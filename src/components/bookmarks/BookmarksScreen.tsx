@@ -21,11 +21,12 @@ export function BookmarksScreen(): ReactNode {
   const { t } = useTranslation();
   const bookmarks = useAppSelector(selectBookmarks);
   const [typed, setTyped] = useState('');
-  const query = useFrameLater(typed);
-  const shown = useMemo(() => searchBookmarks(bookmarks, query), [bookmarks, query]);
+  // The header answers a key or a tap first, and the rows follow.
+  const [listed, query] = [useFrameLater(bookmarks), useFrameLater(typed)];
+  const shown = useMemo(() => searchBookmarks(listed, query), [listed, query]);
   const total = bookmarks.length;
   const tally =
-    shown === bookmarks
+    shown === listed
       ? t('bookmarks.count', { count: total })
       : t('bookmarks.matches', { shown: shown.length, total });
 
@@ -46,7 +47,7 @@ export function BookmarksScreen(): ReactNode {
         <BookmarkList bookmarks={shown} query={query} />
       ) : (
         <PageScroll>
-          {total === 0 ? (
+          {listed.length === 0 ? (
             <EmptyState
               icon="bookmark-outline"
               title={t('bookmarks.empty.title')}

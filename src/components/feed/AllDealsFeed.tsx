@@ -1,8 +1,9 @@
 import type { Board } from '@kkachi/contract/catalogue';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { PageScroll } from '@/components/ui/Page';
@@ -10,16 +11,24 @@ import { Segments } from '@/components/ui/Segments';
 import { selectDealBoards } from '@/lib/boards/boards-slice';
 import { useBoardActivity } from '@/lib/boards/use-board-activity';
 import { DEAL_ORDERS, orderDeals, type DealOrder } from '@/lib/feed/deal-order';
-import { dealOrderChosen } from '@/lib/feed/feeds-slice';
+import { feedKey, type FeedSource } from '@/lib/feed/feed-source';
+import { dealOrderChosen, placeChanged } from '@/lib/feed/feeds-slice';
 import { useFeed } from '@/lib/feed/use-feed';
 import { siteLabel } from '@/lib/i18n/site-label';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useIsInView } from '@/lib/use-is-in-view';
 
 import { FeedBody } from './FeedBody';
 import { FeedHeader } from './FeedHeader';
 
 interface AllDealsFeedProps {
   onQuickMenu: () => void;
+}
+
+interface DealPostsProps {
+  source: FeedSource;
+  boards: Board[];
+  order: DealOrder;
 }
 
 export const AllDealsFeed = memo(function AllDealsFeed({ onQuickMenu }: AllDealsFeedProps): ReactNode {
@@ -50,19 +59,13 @@ export const AllDealsFeed = memo(function AllDealsFeed({ onQuickMenu }: AllDeals
 
 function MergedDeals({ boards, onQuickMenu }: AllDealsFeedProps & { boards: Board[] }): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const handle = useFeed({ kind: 'deals', boardIds: boards.map(({ id }) => id).sort() }, isFocused);
   const dispatch = useAppDispatch();
   const order = useAppSelector((state) => state.feeds.dealOrder);
-  const items = useMemo(() => orderDeals(handle.feed.items, order), [handle.feed.items, order]);
-  const { failingIds } = useBoardActivity(isFocused);
-  const failingSites = new Set(
-    boards.filter(({ id }) => failingIds.includes(id)).map(({ siteId }) => siteLabel(siteId)),
-  );
+  const source: FeedSource = { kind: 'deals', boardIds: boards.map(({ id }) => id).sort() };
 
   function reorder(chosen: DealOrder): void {
     if (chosen === order) return;
-    handle.setPlace(null);
+    dispatch(placeChanged({ key: feedKey(source), place: null }));
     dispatch(dealOrderChosen(chosen));
   }
 
@@ -71,7 +74,7 @@ function MergedDeals({ boards, onQuickMenu }: AllDealsFeedProps & { boards: Boar
       <FeedHeader
         title={t('boards.allDeals.title')}
         subtitle={t('feed.deals.period')}
-        fetchedAt={handle.feed.fetchedAt}
+        source={source}
         onQuickMenu={onQuickMenu}
       >
         <Segments
@@ -82,26 +85,41 @@ function MergedDeals({ boards, onQuickMenu }: AllDealsFeedProps & { boards: Boar
           onChange={reorder}
         />
       </FeedHeader>
-      <FeedBody
-        key={order}
-        handle={handle}
-        items={items}
-        notice={
-          failingSites.size > 0 && (
-            <Notice
-              tone="warning"
-              icon="construct-outline"
-              title={t('feed.deals.failing', { sites: [...failingSites].join(', ') })}
-            />
-          )
-        }
-        empty={{
-          icon: 'flame-outline',
-          tone: 'hot',
-          title: t('feed.deals.empty.title'),
-          message: t('feed.deals.empty.message'),
-        }}
-      />
+      <AfterFirstFrame>
+        <DealPosts source={source} boards={boards} order={order} />
+      </AfterFirstFrame>
     </>
+  );
+}
+
+function DealPosts({ source, boards, order }: DealPostsProps): ReactNode {
+  const { t } = useTranslation();
+  const handle = useFeed(source);
+  const items = useMemo(() => orderDeals(handle.feed.items, order), [handle.feed.items, order]);
+  const { failingIds } = useBoardActivity(useIsInView());
+  const failingSites = new Set(
+    boards.filter(({ id }) => failingIds.includes(id)).map(({ siteId }) => siteLabel(siteId)),
+  );
+  return (
+    <FeedBody
+      key={order}
+      handle={handle}
+      items={items}
+      notice={
+        failingSites.size > 0 && (
+          <Notice
+            tone="warning"
+            icon="construct-outline"
+            title={t('feed.deals.failing', { sites: [...failingSites].join(', ') })}
+          />
+        )
+      }
+      empty={{
+        icon: 'flame-outline',
+        tone: 'hot',
+        title: t('feed.deals.empty.title'),
+        message: t('feed.deals.empty.message'),
+      }}
+    />
   );
 }

@@ -1,8 +1,9 @@
 import type { Board } from '@kkachi/contract/catalogue';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { HeaderButton } from '@/components/ui/HeaderBand';
 import { useFeed } from '@/lib/feed/use-feed';
 import { useLastVisit } from '@/lib/feed/use-last-visit';
@@ -18,14 +19,12 @@ interface BoardFeedProps {
 
 export const BoardFeed = memo(function BoardFeed({ board, onQuickMenu }: BoardFeedProps): ReactNode {
   const { t } = useTranslation();
-  const handle = useFeed({ kind: 'board', boardId: board.id }, useIsFocused());
-  const lastSeen = useLastVisit(board.id, handle.feed);
   return (
     <>
       <FeedHeader
         title={board.name}
         subtitle={siteLabel(board.siteId)}
-        fetchedAt={handle.feed.fetchedAt}
+        source={{ kind: 'board', boardId: board.id }}
         onQuickMenu={onQuickMenu}
         actions={
           board.searchable && (
@@ -37,11 +36,21 @@ export const BoardFeed = memo(function BoardFeed({ board, onQuickMenu }: BoardFe
           )
         }
       />
-      <FeedBody
-        handle={handle}
-        lastSeen={lastSeen}
-        empty={{ icon: 'reader-outline', title: t('feed.empty.title'), message: t('feed.empty.message') }}
-      />
+      <AfterFirstFrame>
+        <BoardPosts boardId={board.id} />
+      </AfterFirstFrame>
     </>
   );
 });
+
+function BoardPosts({ boardId }: { boardId: string }): ReactNode {
+  const { t } = useTranslation();
+  const handle = useFeed({ kind: 'board', boardId });
+  return (
+    <FeedBody
+      handle={handle}
+      lastSeen={useLastVisit(boardId, handle.feed)}
+      empty={{ icon: 'reader-outline', title: t('feed.empty.title'), message: t('feed.empty.message') }}
+    />
+  );
+}

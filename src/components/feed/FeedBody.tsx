@@ -7,7 +7,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PageScroll } from '@/components/ui/Page';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useContentStyle } from '@/components/ui/use-content-style';
-import { useIsDrawn } from '@/lib/use-is-drawn';
 import { themedStyles, useTheme } from '@/theme/use-theme';
 
 import { PostList, type PostListProps } from './PostList';
@@ -41,7 +40,6 @@ export function FeedBody({
   const [menu, setMenu] = useState<PostMenuState | null>(null);
   const openMenu = useCallback((post: FeedItem) => setMenu({ post, view: 'actions', isOpen: true }), []);
 
-  if (!useIsDrawn()) return null;
   if (items.length === 0) {
     return (
       <PageScroll refreshControl={refreshControl}>

@@ -1,10 +1,9 @@
 import { findBoard } from '@kkachi/contract/catalogue';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { QuickMenu } from '@/components/boards/QuickMenu';
 import { Page } from '@/components/ui/Page';
-import { ALL_DEALS } from '@/lib/feed/feed-source';
 
 import { AllDealsFeed } from './AllDealsFeed';
 import { BoardFeed } from './BoardFeed';
@@ -18,10 +17,9 @@ export function FeedScreen({ listId }: { listId: string }): ReactNode {
     router.setParams({ boardId });
   }, []);
 
-  // The menu ticks the choice and starts to close before one feed is swapped for the other.
+  // The menu starts to close before one feed is swapped for the other.
   const shownId = useDeferredValue(listId);
   const board = findBoard(shownId);
-  if (!board && shownId !== ALL_DEALS) return <Redirect href="/" />;
   return (
     <Page>
       {board ? (

@@ -1,6 +1,6 @@
 import { findBoard } from '@kkachi/contract/catalogue';
 import type { FeedItem } from '@kkachi/contract/feed';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLinkActions } from '@/components/post/use-link-actions';
@@ -32,6 +32,9 @@ export function PostMenu({ menu, onChange }: PostMenuProps): ReactNode {
   const { shareLink, openOutside } = useLinkActions();
   const isDeal = findBoard(post.boardId)?.alertable ?? false;
 
+  // The title answers the tap, since explaining twenty rules takes several frames.
+  const isExplaining = useDeferredValue(view) === 'why' && view === 'why';
+
   const close = (): void => onChange({ ...menu, isOpen: false });
   const closeAnd = (act: () => void) => (): void => {
     close();
@@ -51,8 +54,8 @@ export function PostMenu({ menu, onChange }: PostMenuProps): ReactNode {
       subtitle={post.title}
       closeLabel={t('common.close')}
     >
-      {view === 'why' && <WhyNoAlert post={post} onLeave={close} />}
-      {view === 'actions' && (
+      {isExplaining && <WhyNoAlert post={post} onLeave={close} />}
+      {!isExplaining && (
         <>
           <ListRow
             icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
@@ -74,7 +77,7 @@ export function PostMenu({ menu, onChange }: PostMenuProps): ReactNode {
           />
         </>
       )}
-      {view === 'actions' && isDeal && (
+      {!isExplaining && isDeal && (
         <>
           <Divider />
           <ListRow

@@ -2,7 +2,6 @@ import type { Board } from '@kkachi/contract/catalogue';
 import { searchQuerySchema } from '@kkachi/contract/feed';
 import { foldedLength } from '@kkachi/contract/fold';
 import { LIMITS } from '@kkachi/contract/limits';
-import { useIsFocused } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -82,7 +81,7 @@ const SearchResults = memo(function SearchResults(search: { boardId: string; que
   const { t } = useTranslation();
   return (
     <FeedBody
-      handle={useFeed({ kind: 'search', ...search }, useIsFocused())}
+      handle={useFeed({ kind: 'search', ...search })}
       empty={{
         icon: 'search-outline',
         title: t('feed.search.empty.title'),

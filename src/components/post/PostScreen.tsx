@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { goBack } from '@/lib/go-back';
 import { hostOf } from '@/lib/post/addresses';
 import { linkToPage, type PostLink } from '@/lib/post/post-link';
@@ -10,6 +9,7 @@ import type { Session, Visit } from '@/lib/post/session/session';
 import { useSession } from '@/lib/post/session/use-session';
 import { isShowing } from '@/lib/post/session/visits';
 import type { PageHandle } from '@/lib/post/use-page-bridge';
+import { useIsInView } from '@/lib/use-is-in-view';
 
 import { EdgeSwipe } from './EdgeSwipe';
 import { LoadFailure } from './LoadFailure';
@@ -43,22 +43,12 @@ export function PostScreen({ post }: { post: PostLink }): ReactNode {
   const canStepBack = session.behind.length > 0;
   const canSave = isShowing(current) && saving.state === 'idle';
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!canStepBack || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        fromReader('back');
-        return true;
-      });
-      return () => subscription.remove();
-    }, [canStepBack, fromReader]),
-  );
+  const stepBack = useCallback(() => fromReader('back'), [fromReader]);
+  useAndroidBack(useIsInView() && canStepBack, stepBack);
 
   return (
     <EdgeSwipe
-      header={
-        <PostHeader post={link} visit={current} onBack={canStepBack ? () => fromReader('back') : goBack} />
-      }
+      header={<PostHeader post={link} visit={current} onBack={canStepBack ? stepBack : goBack} />}
       footer={
         <PostToolbar post={link} onSaveImages={canSave ? () => void saving.start(current.url) : undefined} />
       }

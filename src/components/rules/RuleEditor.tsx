@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/shared/BackHeader';
 import { LeaveGuard } from '@/components/shared/LeaveGuard';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { KeyboardPage } from '@/components/ui/KeyboardPage';
 import { PageScroll } from '@/components/ui/Page';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { afterNextFrame } from '@/lib/after-next-frame';
 import { readForm, toForm } from '@/lib/rules/rule-form';
 import { useRulePreview } from '@/lib/rules/use-rule-preview';
 
@@ -17,12 +19,10 @@ import { RuleFields } from './RuleFields';
 import { SaveBar } from './SaveBar';
 import { useFieldScroll, type FieldRow } from './use-field-scroll';
 
-interface RuleEditorProps {
-  title: string;
+interface EditorBodyProps {
   initial: RuleConditions;
   /** Words to offer as keywords. */
   suggestions?: string[];
-  headerActions?: ReactNode;
   /** Why no rule can be saved just now. */
   refusal?: string;
   /** True once the rule is saved or deleted, when leaving needs no question. */
@@ -30,17 +30,25 @@ interface RuleEditorProps {
   onSave: (conditions: RuleConditions) => void;
 }
 
+interface RuleEditorProps extends EditorBodyProps {
+  title: string;
+  headerActions?: ReactNode;
+}
+
 const ROWS: FieldRow[] = ['includeKeywords', 'excludeKeywords', 'minUpvotes', 'sourceBoardIds'];
 
-export function RuleEditor({
-  title,
-  initial,
-  suggestions,
-  headerActions,
-  refusal,
-  isFinished,
-  onSave,
-}: RuleEditorProps): ReactNode {
+export function RuleEditor({ title, headerActions, ...form }: RuleEditorProps): ReactNode {
+  return (
+    <KeyboardPage>
+      <BackHeader title={title} actions={headerActions} />
+      <AfterFirstFrame>
+        <EditorBody {...form} />
+      </AfterFirstFrame>
+    </KeyboardPage>
+  );
+}
+
+function EditorBody({ initial, suggestions, refusal, isFinished, onSave }: EditorBodyProps): ReactNode {
   const { t } = useTranslation();
   const scroll = useFieldScroll();
   const form = useFormik({
@@ -48,13 +56,15 @@ export function RuleEditor({
     validate: (values) => readForm(values).problems,
     // The fields show the problems of the reading below, which saves formik's second render per keystroke.
     validateOnChange: false,
-    onSubmit: async (values) => onSave(readForm(values).conditions),
+    onSubmit: async (values) => {
+      await afterNextFrame();
+      onSave(readForm(values).conditions);
+    },
   });
   const reading = useMemo(() => readForm(form.values), [form.values]);
   const { problems } = reading;
   // Typing never waits for the preview to be drawn.
   const live = useRulePreview(useDeferredValue(reading));
-  const header = useMemo(() => <BackHeader title={title} actions={headerActions} />, [title, headerActions]);
 
   function save(): void {
     const refused = ROWS.find((row) => problems[row] ?? (row === 'minUpvotes' && problems.minComments));
@@ -63,16 +73,15 @@ export function RuleEditor({
   }
 
   return (
-    <KeyboardPage>
-      {header}
+    <>
       <PageScroll {...scroll.scrollProps}>
         <RuleFields form={form} problems={problems} live={live} scroll={scroll} suggestions={suggestions} />
         {live.advice && <AdviceNotice advice={live.advice} />}
         <SectionTitle title={t('rules.preview.title')} />
         <PreviewCard live={live} />
       </PageScroll>
-      <SaveBar live={live} refusal={refusal} onSave={save} />
+      <SaveBar live={live} refusal={refusal} isSaving={form.isSubmitting} onSave={save} />
       <LeaveGuard hasChanges={form.dirty && !isFinished} />
-    </KeyboardPage>
+    </>
   );
 }

@@ -13,11 +13,12 @@ import { themedStyles } from '@/theme/use-theme';
 interface SaveBarProps {
   live: LivePreview;
   refusal?: string;
+  isSaving: boolean;
   onSave: () => void;
 }
 
 /** Save, under the gist of the preview: with the keyboard open, the preview itself is out of sight. */
-export function SaveBar({ live: { preview, advice }, refusal, onSave }: SaveBarProps): ReactNode {
+export function SaveBar({ live: { preview, advice }, refusal, isSaving, onSave }: SaveBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const content = useContentStyle();
@@ -45,7 +46,13 @@ export function SaveBar({ live: { preview, advice }, refusal, onSave }: SaveBarP
           </AppText>
         </View>
       )}
-      <Button label={t('rules.form.save')} onPress={onSave} disabled={refusal !== undefined} chrome />
+      <Button
+        label={t('rules.form.save')}
+        onPress={onSave}
+        busy={isSaving}
+        disabled={refusal !== undefined}
+        chrome
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { DEAL_BOARDS, type Board } from '@kkachi/contract/catalogue';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, startTransition, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -42,7 +42,7 @@ export const SourcePicker = memo(function SourcePicker({
 
   function toggleAll(): void {
     onChange(hasAll ? [] : ALL_SOURCE_IDS);
-    if (hasAll) setExpanded(true);
+    if (hasAll) startTransition(() => setExpanded(true));
   }
 
   function chipFor(board: Board): ReactNode {

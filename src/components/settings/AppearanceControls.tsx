@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Segments } from '@/components/ui/Segments';
 import { THEME_CHOICES } from '@/lib/settings/settings';
 import { useSetting } from '@/lib/settings/use-setting';
+import { useShownAhead } from '@/lib/use-shown-ahead';
 import { useTheme } from '@/theme/use-theme';
 
 import { TextSizeControl } from './TextSizeControl';
@@ -13,7 +14,7 @@ import { TextSizeControl } from './TextSizeControl';
 export function AppearanceControls(): ReactNode {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const [theme, setTheme] = useSetting('theme');
+  const [theme, setTheme] = useShownAhead(...useSetting('theme'));
   const [textScale, setTextScale] = useSetting('textScale');
   const options = THEME_CHOICES.map((value) => ({ value, label: t(`settings.theme.${value}`) }));
   return (

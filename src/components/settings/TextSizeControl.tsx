@@ -1,13 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { StepSlider } from '@/components/ui/StepSlider';
 import { Touchable } from '@/components/ui/Touchable';
-import { afterNextFrame } from '@/lib/after-next-frame';
 import { hapticTick } from '@/lib/haptic-tick';
 import { TEXT_SCALES, type TextScale } from '@/lib/settings/settings';
+import { useShownAhead } from '@/lib/use-shown-ahead';
 import { RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
 
@@ -26,9 +26,7 @@ interface LetterButtonProps {
 export function TextSizeControl({ value, onChange }: TextSizeControlProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // The control moves first, since every text on the screen takes several frames to follow.
-  const [ahead, setAhead] = useState<TextScale | null>(null);
-  const shown = ahead ?? value;
+  const [shown, choose] = useShownAhead(value, onChange);
   const step = TEXT_SCALES.indexOf(shown);
   const percent = `${Math.round(shown * 100)}%`;
 
@@ -36,11 +34,7 @@ export function TextSizeControl({ value, onChange }: TextSizeControlProps): Reac
     const next = TEXT_SCALES[nextStep];
     if (next === undefined || next === shown) return;
     hapticTick();
-    setAhead(next);
-    void afterNextFrame().then(() => {
-      onChange(next);
-      setAhead((latest) => (latest === next ? null : latest));
-    });
+    choose(next);
   }
 
   return (

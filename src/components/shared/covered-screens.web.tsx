@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 
 /**
  * Under any other presentation the web stack gives a covered screen `display: none`. Its list then
@@ -7,24 +7,22 @@ import type { CSSProperties, ReactElement } from 'react';
  */
 export const COVERING_PRESENTATION = 'transparentModal';
 
-const HIDDEN_UNLESS_REVEALED = 'var(--covered-screens, hidden)' as CSSProperties['visibility'];
+const SHOWN: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  contain: 'strict',
+};
+// Unlike `visibility` it is not inherited, so switching it restyles one element and not the whole screen.
+const COVERED = {
+  ...SHOWN,
+  contentVisibility: 'var(--covered-screens, hidden)' as CSSProperties['contentVisibility'],
+};
 
 /** Keeps a covered screen out of sight and of the keyboard's reach, but laid out. */
-export function hideWhileCovered({ children }: { children: ReactElement }): ReactElement {
-  return <ShownWhileFocused>{children}</ShownWhileFocused>;
-}
-
-function ShownWhileFocused({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <div
-      style={{
-        display: 'contents',
-        visibility: useIsFocused() ? undefined : HIDDEN_UNLESS_REVEALED,
-      }}
-    >
-      {children}
-    </div>
-  );
+export function HiddenWhileCovered({ children }: { children: ReactNode }): ReactNode {
+  return <div style={useIsFocused() ? SHOWN : COVERED}>{children}</div>;
 }
 
 /** For a swipe that uncovers the screen beneath. */

@@ -3,13 +3,14 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { postScreenProps } from '@/components/post/post-screen-props';
-import { COVERING_PRESENTATION, hideWhileCovered } from '@/components/shared/covered-screens';
+import { COVERING_PRESENTATION } from '@/components/shared/covered-screens';
 import { startAlertSession } from '@/lib/alerts/alert-session';
 import { followNotificationTaps } from '@/lib/alerts/follow-taps';
 import { followAppEvents } from '@/lib/store/follow-app-events';
 import { useAppStore } from '@/lib/store/hooks';
 import { useTheme } from '@/theme/use-theme';
 
+import { StackedScreen } from './StackedScreen';
 import { SystemColors } from './SystemColors';
 
 /** The screens, and all that runs while they show. Rendered only once the store is open. */
@@ -38,7 +39,9 @@ export function RootStack(): ReactNode {
           animation,
           presentation: COVERING_PRESENTATION,
         }}
-        screenLayout={hideWhileCovered}
+        screenLayout={({ navigation, children }) => (
+          <StackedScreen isFocused={navigation.isFocused}>{children}</StackedScreen>
+        )}
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="post" {...postScreenProps(animation)} />

@@ -1,23 +1,26 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { selectUnreadAlertCount } from '@/lib/alerts/alerts-slice';
+import { useAppSelector } from '@/lib/store/hooks';
 import { CONTENT_MAX_WIDTH, RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
-
-interface TabBarProps extends BottomTabBarProps {
-  unreadAlerts: number;
-}
 
 interface Tab {
   route: string;
   name: 'boards' | 'alerts' | 'bookmarks' | 'settings';
   icon: IconName;
   selectedIcon: IconName;
+}
+
+interface TabButtonProps extends Tab, Pick<BottomTabBarProps, 'navigation'> {
+  isSelected: boolean;
+  count: number;
 }
 
 const TABS: Tab[] = [
@@ -27,42 +30,59 @@ const TABS: Tab[] = [
   { route: 'settings', name: 'settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ];
 
-export function TabBar({ state, navigation, insets, unreadAlerts }: TabBarProps): ReactNode {
-  const { t } = useTranslation();
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const unreadAlerts = useAppSelector(selectUnreadAlertCount);
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ route, name, icon, selectedIcon }) => {
-        const isSelected = state.routes[state.index]?.name === route;
-        const color = isSelected ? 'brand' : 'muted';
-        const tab = t(`common.tabs.${name}`);
-        const count = name === 'alerts' ? unreadAlerts : 0;
-        return (
-          <Touchable
-            key={route}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={count > 0 ? t('common.tabs.withUnread', { tab, count }) : tab}
-            onPress={() => navigation.navigate(route)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? selectedIcon : icon} color={color} size={24} />
-            <AppText size="micro" weight="semibold" color={color} numberOfLines={1} chrome>
-              {tab}
-            </AppText>
-            {count > 0 && (
-              <View style={styles.badge}>
-                <AppText size="micro" weight="bold" color="onBadge" chrome>
-                  {count > 99 ? '99+' : count}
-                </AppText>
-              </View>
-            )}
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.route}
+          {...tab}
+          isSelected={state.routes[state.index]?.name === tab.route}
+          count={tab.name === 'alerts' ? unreadAlerts : 0}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
+
+const TabButton = memo(function TabButton({
+  route,
+  name,
+  icon,
+  selectedIcon,
+  isSelected,
+  count,
+  navigation,
+}: TabButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isSelected ? 'brand' : 'muted';
+  const tab = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={count > 0 ? t('common.tabs.withUnread', { tab, count }) : tab}
+      onPress={() => navigation.navigate(route)}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? selectedIcon : icon} color={color} size={24} />
+      <AppText size="micro" weight="semibold" color={color} numberOfLines={1} chrome>
+        {tab}
+      </AppText>
+      {count > 0 && (
+        <View style={styles.badge}>
+          <AppText size="micro" weight="bold" color="onBadge" chrome>
+            {count > 99 ? '99+' : count}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+});
 
 const useStyles = themedStyles(({ colors, space, type }) => ({
   bar: {

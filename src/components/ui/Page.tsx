@@ -3,6 +3,7 @@ import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-na
 
 import { useTheme } from '@/theme/use-theme';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { useContentStyle } from './use-content-style';
 
 /** The ground of a screen. */
@@ -11,9 +12,10 @@ export function Page({ style, ...rest }: ViewProps): ReactNode {
   return <View style={[{ flex: 1, backgroundColor: colors.page }, style]} {...rest} />;
 }
 
-/** A scrolling column of cards under a header. */
+/** A scrolling column of cards under a header. The cards are built once the header is on screen. */
 export function PageScroll({
   contentContainerStyle,
+  children,
   ...rest
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   const { space } = useTheme();
@@ -23,6 +25,8 @@ export function PageScroll({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[content, { flexGrow: 1, gap: space.medium }, contentContainerStyle]}
       {...rest}
-    />
+    >
+      <AfterFirstFrame>{children}</AfterFirstFrame>
+    </ScrollView>
   );
 }

@@ -28,9 +28,10 @@ function mark(
   isMeant: (entry: AlertEvent) => boolean,
   value = true,
 ): void {
-  current(state).history.forEach((entry, index) => {
-    if (entry[flag] !== value && isMeant(entry)) state.history[index] = { ...entry, [flag]: value };
-  });
+  const { history } = current(state);
+  const isDue = (entry: AlertEvent): boolean => entry[flag] !== value && isMeant(entry);
+  if (history.some(isDue))
+    state.history = history.map((entry) => (isDue(entry) ? { ...entry, [flag]: value } : entry));
 }
 
 const slice = createSlice({

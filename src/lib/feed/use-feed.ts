@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { onForegroundChange, onReconnect, unsubscribeAll } from '@/lib/app-events';
 import { useAppSelector, useAppStore } from '@/lib/store/hooks';
 import type { RootState } from '@/lib/store/root-reducer';
+import { useIsInView } from '@/lib/use-is-in-view';
 
 import { selectCachedPage } from './cache-slice';
 import { startFeed, type Feed } from './feed';
@@ -29,11 +30,12 @@ function fromCache(state: RootState, source: FeedSource): Feed {
 }
 
 /**
- * A feed that shows what the phone has at once, then refreshes, and mends itself while `isInView`.
+ * A feed that shows what the phone has at once, then refreshes, and mends itself while it is in view.
  * It keeps its first source, so give the component a `key` to change it.
  */
-export function useFeed(firstSource: FeedSource, isInView: boolean): FeedHandle {
+export function useFeed(firstSource: FeedSource): FeedHandle {
   const { dispatch, getState } = useAppStore();
+  const isInView = useIsInView();
   const [{ source, key, openedAt, atOpening }] = useState(() => {
     const opening = { source: firstSource, key: feedKey(firstSource), openedAt: Date.now() };
     const recent = selectFeed(getState(), opening.key, opening.openedAt);

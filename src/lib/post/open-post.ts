@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
+import { afterNextFrame } from '@/lib/after-next-frame';
 import type { AppThunk } from '@/lib/store/create-store';
 
 import type { PostLink } from './post-link';
@@ -14,7 +15,7 @@ export function openPost({ postId, boardId, title, url }: PostLink): AppThunk {
     Keyboard.dismiss();
     addressesOpenedHere.add(url);
     router.push({ pathname: '/post', params: { url, postId, boardId, title } });
-    dispatch(postOpened({ postId }));
+    void afterNextFrame().then(() => dispatch(postOpened({ postId })));
   };
 }
 

@@ -1,8 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
+import { findBoard } from '@kkachi/contract/catalogue';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FeedScreen } from '@/components/feed/FeedScreen';
+import { ALL_DEALS } from '@/lib/feed/feed-source';
 
 export default function FeedRoute(): ReactNode {
-  return <FeedScreen listId={useLocalSearchParams<{ boardId: string }>().boardId} />;
+  const { boardId } = useLocalSearchParams<{ boardId: string }>();
+  return findBoard(boardId) || boardId === ALL_DEALS ? (
+    <FeedScreen listId={boardId} />
+  ) : (
+    <Redirect href="/" />
+  );
 }

@@ -1,6 +1,7 @@
 import { findBoard } from '@kkachi/contract/catalogue';
 import { someBoards } from '@test/app/builders';
 import { connectRelay } from '@test/app/connect-relay';
+import { keychain } from '@test/app/fake-keychain';
 import { renderInApp } from '@test/app/render-in-app';
 import { system, until } from '@test/app/running-app';
 import { act, screen } from '@testing-library/react-native';
@@ -9,7 +10,10 @@ import { RefreshControl } from 'react-native';
 
 import { BoardFeed } from '../BoardFeed';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router', () => {
+  const navigation = { isFocused: () => true, addListener: () => () => {} };
+  return { useNavigation: () => navigation };
+});
 
 const relay = connectRelay();
 const board = findBoard('ppomppu-ppomppu')!;
@@ -34,6 +38,13 @@ it('reloads on a pull, spins only meanwhile, and records the latest post as seen
   await until(() => expect(pull().refreshing).toBe(false));
   expect(screen.getByText('Fresh')).toBeOnTheScreen();
   expect(store.getState().boards.items[0]?.lastSeenPostId).toBe(fresh.id);
+});
+
+it('loads on a phone whose secure store fails', async () => {
+  keychain.lock = 'notUnlockedSinceBoot';
+  relay.emit({ title: 'Fresh' });
+  await openFeed('Fresh');
+  expect(screen.queryByText('Offline')).toBeNull();
 });
 
 it.each(['resumeApp', 'reconnect'] as const)('refreshes on %s', async (event) => {

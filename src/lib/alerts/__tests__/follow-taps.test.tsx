@@ -51,6 +51,7 @@ test.each(['launches the app', 'comes while it is open'])(
     if (when === 'launches the app') tap();
     const app = await showScreens(store);
     if (when !== 'launches the app') await act(async () => tap());
+    await act(() => jest.advanceTimersByTimeAsync(100));
 
     expect([app.getPathname(), app.getSearchParams().postId]).toEqual(['/post', 'clien:0']);
     expect(store.getState().alerts.history).toMatchObject([{ read: true }]);
