@@ -1,5 +1,5 @@
 import type { FeedItem } from '@kkachi/contract/feed';
-import { useCallback, useState, type ComponentProps, type ReactNode } from 'react';
+import { useCallback, useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { useContentStyle } from '@/components/ui/use-content-style';
 import { themedStyles, useTheme } from '@/theme/use-theme';
 
 import { PostList, type PostListProps } from './PostList';
-import { PostMenu, type PostMenuState } from './PostMenu';
+import { PostMenu, type PostMenuHandle } from './PostMenu';
 import { TroubleNotice, TroubleState } from './TroubleNotice';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -37,8 +37,8 @@ export function FeedBody({
   const { source, feed, refresh } = handle;
   const { trouble } = feed.refresh;
   const refreshControl = useRefreshControl(refresh);
-  const [menu, setMenu] = useState<PostMenuState | null>(null);
-  const openMenu = useCallback((post: FeedItem) => setMenu({ post, view: 'actions', isOpen: true }), []);
+  const menu = useRef<PostMenuHandle>(null);
+  const openMenu = useCallback((post: FeedItem) => menu.current?.open(post), []);
 
   if (items.length === 0) {
     return (
@@ -68,7 +68,7 @@ export function FeedBody({
         refreshControl={refreshControl}
         onMenu={openMenu}
       />
-      {menu && <PostMenu menu={menu} onChange={setMenu} />}
+      <PostMenu ref={menu} />
     </>
   );
 }

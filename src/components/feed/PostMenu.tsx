@@ -1,6 +1,6 @@
 import { findBoard } from '@kkachi/contract/catalogue';
 import type { FeedItem } from '@kkachi/contract/feed';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLinkActions } from '@/components/post/use-link-actions';
@@ -13,18 +13,29 @@ import { useBookmark } from '@/lib/bookmarks/use-bookmark';
 import { openRuleLike } from '@/lib/rules/open-editor';
 
 /** Kept after closing, so that the sheet still has its content as it slides away. */
-export interface PostMenuState {
+interface PostMenuState {
   post: FeedItem;
   view: 'actions' | 'why';
   isOpen: boolean;
 }
 
-interface PostMenuProps {
+interface PostSheetProps {
   menu: PostMenuState;
   onChange: (menu: PostMenuState) => void;
 }
 
-export function PostMenu({ menu, onChange }: PostMenuProps): ReactNode {
+export interface PostMenuHandle {
+  open: (post: FeedItem) => void;
+}
+
+/** Keeps its own state, so that opening and closing it never redraws the feed. */
+export function PostMenu({ ref }: { ref: Ref<PostMenuHandle> }): ReactNode {
+  const [menu, setMenu] = useState<PostMenuState | null>(null);
+  useImperativeHandle(ref, () => ({ open: (post) => setMenu({ post, view: 'actions', isOpen: true }) }), []);
+  return menu && <PostSheet menu={menu} onChange={setMenu} />;
+}
+
+function PostSheet({ menu, onChange }: PostSheetProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const { post, view, isOpen } = menu;
