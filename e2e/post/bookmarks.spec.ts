@@ -1,7 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { manyBookmarks } from '../../test/app/builders';
 import { settle } from '../support/hold-still';
 import { expect, test } from './fixtures';
 import { DEAL_TITLE, postPath } from './post-view';
+
+async function storedBookmarks(page: Page): Promise<string[]> {
+  const text = await page.evaluate(() => localStorage.getItem('kkachi:bookmarks'));
+  return JSON.parse(text!).state.items.map(({ title }: { title: string }) => title);
+}
 
 test('check 8: a bookmarked post appears in Bookmarks, and a swipe removes it', async ({
   app,
@@ -38,6 +45,50 @@ test('offline, Undo returns a bookmark to its place', async ({ app, context, pag
 
   await expect.poll(() => top('Saved 2')).toBe(place);
   await expect(page.getByText('Saved 2')).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe removes its own bookmark, though the one above goes meanwhile', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await app.open('/bookmarks', { state: { bookmarks: { items: manyBookmarks(40) } } });
+  const finger = await touch.press(page.getByText('Saved 2', { exact: true }));
+  await finger.moveTo({ x: 20, y: 260 });
+  await page.getByRole('button', { name: 'Remove bookmark: Saved 1', exact: true }).dispatchEvent('click');
+  await settle(page);
+  await finger.lift();
+
+  await expect
+    .poll(() => storedBookmarks(page))
+    .toEqual(
+      manyBookmarks(40)
+        .slice(2)
+        .map(({ title }) => title),
+    );
+});
+
+test('a swipe removes nothing once its row shows another bookmark', async ({ app, page, touch }) => {
+  await app.open('/bookmarks', { state: { bookmarks: { items: manyBookmarks(40) } } });
+  const finger = await touch.press(page.getByText('Saved 2', { exact: true }));
+  await finger.moveTo({ x: 150, y: 260 });
+  await page.getByRole('textbox').fill('3');
+  await expect(page.getByText('Saved 2', { exact: true })).toBeHidden();
+  await finger.moveTo({ x: 5, y: 260 });
+  await finger.lift();
+  await settle(page);
+
+  await expect(page.getByText('of 40 saved posts')).toBeVisible();
+});
+
+test('Undo brings the first bookmark of a long list back into view', async ({ app, page }) => {
+  await app.open('/bookmarks', { state: { bookmarks: { items: manyBookmarks(40) } } });
+  await page.getByRole('button', { name: 'Remove bookmark: Saved 1', exact: true }).tap();
+  await settle(page);
+  await page.getByRole('button', { name: 'Undo' }).tap();
+  await settle(page);
+
+  await expect(page.getByText('Saved 1', { exact: true })).toBeInViewport({ ratio: 1 });
 });
 
 test('the list keeps its place when the text grows', async ({ app, page }) => {

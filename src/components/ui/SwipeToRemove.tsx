@@ -16,7 +16,7 @@ import { DragGuard } from './DragGuard';
 import { Icon } from './Icon';
 
 interface SwipeToRemoveProps {
-  /** A recycling list hands a row that was swiped away to another item, which brings it back. */
+  /** A recycling list may hand the row to another item at any moment. That ends its swipe. */
   itemId: string;
   onRemove: () => void;
   /** A card. It must offer removal another way too, for people who cannot swipe. */
@@ -32,15 +32,18 @@ const SLIDE = { duration: 160 };
 export function SwipeToRemove({ itemId, onRemove, children }: SwipeToRemoveProps): ReactNode {
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
+  const grabbedId = useSharedValue(itemId);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   useLayoutEffect(() => offset.set(0), [itemId, offset]);
 
   const pan = Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])
-    .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+    .onBegin(() => grabbedId.set(itemId))
+    .onUpdate(({ translationX }) => offset.set(grabbedId.get() === itemId ? Math.min(0, translationX) : 0))
     .onEnd(({ velocityX }, wasReleased) => {
-      const removes = wasReleased && offset.get() + velocityX * FLICK_SECONDS < -COMMIT_DISTANCE;
+      const isFarEnough = offset.get() + velocityX * FLICK_SECONDS < -COMMIT_DISTANCE;
+      const removes = wasReleased && isFarEnough && grabbedId.get() === itemId;
       offset.set(
         withTiming(removes ? -width : 0, SLIDE, (finished) => {
           if (finished && removes) scheduleOnRN(onRemove);
