@@ -48,3 +48,12 @@ test('Space works a switch and a radio button', async ({ app, page }) => {
     await expect(control).toBeChecked();
   }
 });
+
+test('Save keeps the focus when it refuses a rule', async ({ app, page }) => {
+  await app.open('/rule/new');
+  await button(page, 'Clear all').tap();
+  await button(page, 'Save alert').press('Enter');
+
+  await expect(page.getByText('Choose at least one source')).toBeVisible();
+  await expect(button(page, 'Save alert')).toBeFocused();
+});

@@ -63,11 +63,11 @@ function EditorBody({ initial, suggestions, refusal, isFinished, onSave }: Edito
   });
   const reading = useMemo(() => readForm(form.values), [form.values]);
   const { problems } = reading;
+  const refused = ROWS.find((row) => problems[row] ?? (row === 'minUpvotes' && problems.minComments));
   // Typing never waits for the preview to be drawn.
   const live = useRulePreview(useDeferredValue(reading));
 
   function save(): void {
-    const refused = ROWS.find((row) => problems[row] ?? (row === 'minUpvotes' && problems.minComments));
     if (refused) scroll.reveal(refused);
     void form.submitForm();
   }
@@ -80,7 +80,7 @@ function EditorBody({ initial, suggestions, refusal, isFinished, onSave }: Edito
         <SectionTitle title={t('rules.preview.title')} />
         <PreviewCard live={live} />
       </PageScroll>
-      <SaveBar live={live} refusal={refusal} isSaving={form.isSubmitting} onSave={save} />
+      <SaveBar live={live} refusal={refusal} isSaving={form.isSubmitting && !refused} onSave={save} />
       <LeaveGuard hasChanges={form.dirty && !isFinished} />
     </>
   );
