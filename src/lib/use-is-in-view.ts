@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { afterNextFrame } from './after-next-frame';
 import { unsubscribeAll } from './app-events';
 
 /** Whether the screen has the focus. Unlike useIsFocused, it redraws nothing until the screens have changed places. */
@@ -8,9 +9,9 @@ export function useIsInView(): boolean {
   const navigation = useNavigation();
   const [isInView, setIsInView] = useState(navigation.isFocused);
   useEffect(() => {
-    const follow = (): void => startTransition(() => setIsInView(navigation.isFocused()));
-    follow();
+    const follow = (): void => void afterNextFrame().then(() => setIsInView(navigation.isFocused()));
+    if (navigation.isFocused() !== isInView) follow();
     return unsubscribeAll(navigation.addListener('focus', follow), navigation.addListener('blur', follow));
-  }, [navigation]);
+  }, [navigation, isInView]);
   return isInView;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderBand, HeaderButton } from '@/components/ui/HeaderBand';
@@ -83,8 +84,12 @@ export function BoardsScreen(): ReactNode {
       {areRowsEditable ? (
         <BoardEditor boards={boards} onDone={stopEditing} />
       ) : (
-        !isEditing && <BoardList boards={boards} unreadIds={unreadIds} failingIds={failingIds} />
+        <View collapsable={false} aria-hidden={isEditing} style={[styles.list, isEditing && styles.leaving]}>
+          <BoardList boards={boards} unreadIds={unreadIds} failingIds={failingIds} />
+        </View>
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 }, leaving: { pointerEvents: 'none' } });

@@ -1,6 +1,6 @@
 import type { Board } from '@kkachi/contract/catalogue';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,11 +8,11 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Divider } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { afterNextFrame } from '@/lib/after-next-frame';
 import { selectBoards, selectDealBoards } from '@/lib/boards/boards-slice';
 import { useBoardActivity } from '@/lib/boards/use-board-activity';
 import { ALL_DEALS } from '@/lib/feed/feed-source';
 import { useAppSelector } from '@/lib/store/hooks';
-import { useShownAhead } from '@/lib/use-shown-ahead';
 
 import { AllDealsRow, BoardRow } from './BoardRow';
 import { UnreadDot } from './UnreadDot';
@@ -54,9 +54,17 @@ export function QuickMenu({ isOpen, onClose, ...choices }: QuickMenuProps): Reac
   );
 }
 
-function Choices(props: ChoicesProps): ReactNode {
+function Choices({ currentId: openedOn, onChoose: jumpTo }: ChoicesProps): ReactNode {
   const { t } = useTranslation();
-  const [currentId, onChoose] = useShownAhead(props.currentId, props.onChoose);
+  // The tick answers the tap, and stays put while the sheet closes.
+  const [currentId, tick] = useState(openedOn);
+  const onChoose = useCallback(
+    (listId: string) => {
+      tick(listId);
+      void afterNextFrame().then(() => jumpTo(listId));
+    },
+    [jumpTo],
+  );
   const boards = useScreenfulFirst(useAppSelector(selectBoards));
   const dealBoards = useAppSelector(selectDealBoards);
   const { unreadIds, failingIds } = useBoardActivity(true);

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderBand } from '@/components/ui/HeaderBand';
 import { HeaderSearch } from '@/components/ui/HeaderSearch';
@@ -44,7 +45,9 @@ export function BookmarksScreen(): ReactNode {
         )}
       </HeaderBand>
       {shown.length > 0 ? (
-        <BookmarkList bookmarks={shown} query={query} />
+        <AfterFirstFrame>
+          <BookmarkList bookmarks={shown} query={query} />
+        </AfterFirstFrame>
       ) : (
         <PageScroll>
           {listed.length === 0 ? (

@@ -17,6 +17,7 @@ import { useFeed } from '@/lib/feed/use-feed';
 import { siteLabel } from '@/lib/i18n/site-label';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { useIsInView } from '@/lib/use-is-in-view';
+import { useShownAhead } from '@/lib/use-shown-ahead';
 
 import { FeedBody } from './FeedBody';
 import { FeedHeader } from './FeedHeader';
@@ -62,6 +63,7 @@ function MergedDeals({ boards, onQuickMenu }: AllDealsFeedProps & { boards: Boar
   const dispatch = useAppDispatch();
   const order = useAppSelector((state) => state.feeds.dealOrder);
   const source: FeedSource = { kind: 'deals', boardIds: boards.map(({ id }) => id).sort() };
+  const [shownOrder, chooseOrder] = useShownAhead(order, reorder);
 
   function reorder(chosen: DealOrder): void {
     if (chosen === order) return;
@@ -81,8 +83,8 @@ function MergedDeals({ boards, onQuickMenu }: AllDealsFeedProps & { boards: Boar
           place="header"
           label={t('feed.deals.order')}
           options={DEAL_ORDERS.map((value) => ({ value, label: t(`feed.deals.${value}`) }))}
-          value={order}
-          onChange={reorder}
+          value={shownOrder}
+          onChange={chooseOrder}
         />
       </FeedHeader>
       <AfterFirstFrame>

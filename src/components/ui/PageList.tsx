@@ -2,15 +2,13 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 
 import { useContentStyle } from './use-content-style';
-import { useIsDrawn } from './use-is-drawn';
 
-/** A recycling list under a header. It is built once the header is on screen. */
+/** A recycling list under a header. */
 export function PageList<Row>({
   contentContainerStyle,
   ...rest
 }: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactNode {
   const content = useContentStyle();
-  if (!useIsDrawn()) return null;
   return (
     <FlashList
       // A phone's default. In a browser it is twice that.
