@@ -9,12 +9,8 @@ const counts = new Intl.NumberFormat('en');
 type CountedKey = `common.${'upvotes' | 'comments' | `time.${'minutes' | 'hours' | 'days'}`}`;
 
 // Every row that scrolls in asks for the same few of these, and Intl is slow to give them.
-const groupedDigits = weakMapMemoize((count: number) => counts.format(count));
+export const formatCount = weakMapMemoize((count: number): string => counts.format(count));
 const wordedIn = weakMapMemoize((lng: string, key: CountedKey, count: number) => i18n.t(key, { lng, count }));
-
-export function formatCount(count: number): string {
-  return groupedDigits(count);
-}
 
 export function countInWords(key: CountedKey, count: number): string {
   return wordedIn(i18n.language, key, count);

@@ -7,6 +7,7 @@ import { ALL_DEALS } from '@/lib/feed/feed-source';
 
 export default function FeedRoute(): ReactNode {
   const { boardId } = useLocalSearchParams<{ boardId: string }>();
+  // Redirect waits for the focus, so the empty feed that is prefetched stays where it is.
   return findBoard(boardId) || boardId === ALL_DEALS ? (
     <FeedScreen listId={boardId} />
   ) : (
