@@ -9,14 +9,14 @@ const BOARD = 'ppomppu-ppomppu';
 const state = { boards: { items: someBoards(BOARD, 'clien-jirum') } };
 
 /** What `look` sees in each frame from now on, without repeats. */
-async function film(page: Page, look: () => unknown) {
+async function film<Seen>(page: Page, look: () => Seen) {
   await page.evaluate(`window.film = [];
     (function frame() {
       const seen = (${look})();
       if (seen !== film.at(-1)) film.push(seen);
       requestAnimationFrame(frame);
     })()`);
-  return () => settle(page).then(() => page.evaluate('film'));
+  return () => settle(page).then(() => page.evaluate<Seen[]>('film'));
 }
 
 test('posts take the place of their skeleton with no empty frame', async ({ app, page, relay }) => {
@@ -56,4 +56,34 @@ test('the Quick menu’s tick moves once', async ({ app, page }) => {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 
   expect(await frames()).toEqual([1, 2, -1]);
+});
+
+test('the screen dims once for a sheet, with no blink as its backdrop takes over', async ({ app, page }) => {
+  await app.open(`/board/${BOARD}`, { state });
+  const frames = await film(page, () =>
+    [...document.querySelectorAll('div')]
+      .map((layer) => getComputedStyle(layer))
+      .filter(({ backgroundColor }) => backgroundColor === 'rgba(6, 12, 24, 0.5)')
+      .reduce((sum, { opacity }) => sum + Number(opacity), 0),
+  );
+  await button(page, 'Quick menu').tap();
+  await page.getByRole('dialog').waitFor();
+
+  const dimming = await frames();
+  const drops = dimming.slice(1).map((now, index) => dimming[index]! - now);
+  expect(dimming.at(-1)).toBeCloseTo(1, 1);
+  expect(Math.max(...drops)).toBeLessThan(0.05);
+});
+
+test('a dimmed screen takes no taps while its sheet is being built', async ({ app, page }) => {
+  await app.open(`/board/${BOARD}`, { state });
+  await button(page, 'Quick menu').tap({ trial: true });
+
+  const isReachable = await button(page, 'Quick menu').evaluate(async (opener: HTMLElement) => {
+    const { x, y, width, height } = opener.getBoundingClientRect();
+    opener.click();
+    await new Promise(requestAnimationFrame);
+    return opener.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+  expect(isReachable).toBe(false);
 });

@@ -3,17 +3,28 @@ import {
   BottomSheetModalProvider,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { themedStyles } from '@/theme/use-theme';
 
 type Stage = 'closed' | 'arriving' | 'open';
-type SetStage = (stage: Stage) => void;
+type SetStage = Dispatch<SetStateAction<Stage>>;
 
 const FADING_IN = { opacity: 1, transitionProperty: 'opacity', transitionDuration: 200 } as const;
 const GONE = { ...FADING_IN, opacity: 0, transitionDuration: 0 };
+
+// The library's index runs from -1, closed, to 0.
+const NEARLY_UP = -0.03;
 
 const StageContext = createContext<Stage>('closed');
 const SetStageContext = createContext<SetStage | null>(null);
@@ -41,17 +52,30 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           >
             {children}
           </View>
-          <Animated.View style={[styles.early, stage === 'arriving' ? FADING_IN : GONE]} />
+          <Animated.View
+            style={[styles.early, stage === 'arriving' ? FADING_IN : [GONE, styles.untouchable]]}
+          />
         </BottomSheetModalProvider>
       </StageContext>
     </SetStageContext>
   );
 }
 
-/** Takes over the dimming once the sheet is up, and from then on follows it. */
+/** Takes over the dimming once the sheet is nearly up or has turned back, and from then on follows it. */
 export function SheetBackdrop({ style, ...rest }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
   const hasArrived = useContext(StageContext) !== 'arriving';
+  const setStage = useSetSheetStage();
+  const { animatedIndex } = rest;
+  const takeOver = (): void => setStage((stage) => (stage === 'arriving' ? 'open' : stage));
+
+  useAnimatedReaction(
+    () => animatedIndex.get(),
+    (index, before) => {
+      if (!hasArrived && (index > NEARLY_UP || index < (before ?? index))) scheduleOnRN(takeOver);
+    },
+  );
+
   return (
     <BottomSheetBackdrop
       {...rest}
@@ -69,5 +93,6 @@ export function SheetBackdrop({ style, ...rest }: BottomSheetBackdropProps): Rea
 const useStyles = themedStyles(({ colors }) => ({
   screens: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  early: { position: 'absolute', inset: 0, backgroundColor: colors.scrim, pointerEvents: 'none' },
+  early: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  untouchable: { pointerEvents: 'none' },
 }));

@@ -39,7 +39,6 @@ export function useSheetModal(isOpen: boolean, onClose: () => void): ModalProps 
   return {
     ref,
     onChange(index) {
-      if (index >= 0 && phase.current === 'open') setStage('open');
       // A sheet that is dismissed before it has been measured opens all the same.
       if (index >= 0 && phase.current === 'closing') ref.current?.dismiss();
     },
