@@ -13,7 +13,7 @@ it.each([
   async ({ isUrgent, atOnce, inAll }) => {
     const store = lagUnless(() => isUrgent, await launchStore());
     const listener = jest.fn();
-    store.subscribe(listener);
+    const unsubscribe = store.subscribe(listener);
 
     store.dispatch(dealOrderChosen('newest'));
     store.dispatch(dealOrderChosen('hottest'));
@@ -22,5 +22,6 @@ it.each([
 
     await afterNextFrame();
     expect(listener).toHaveBeenCalledTimes(inAll);
+    unsubscribe();
   },
 );
