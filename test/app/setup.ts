@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { scheduler } from './fake-background-tasks';
+import { cookieJar } from './fake-cookies';
 import { disk } from './fake-file-system';
 import { keychain } from './fake-keychain';
 import { photoLibrary } from './fake-media-library';
@@ -30,11 +31,15 @@ jest.mock('expo-document-picker', () => jest.requireActual('./fake-file-system')
 jest.mock('expo-sharing', () => jest.requireActual('./fake-file-system').sharing);
 jest.mock('expo-media-library', () => jest.requireActual('./fake-media-library').mediaLibrary);
 jest.mock('react-native-webview', () => jest.requireActual('./fake-web-view'));
+jest.mock(
+  '@preeternal/react-native-cookie-manager',
+  () => jest.requireActual('./fake-cookies').cookieManager,
+);
 jest.mock('expo-secure-store', () => jest.requireActual('./fake-keychain').secureStore);
 jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications').expoNotifications);
 jest.mock('expo-task-manager', () => jest.requireActual('./fake-background-tasks').taskManager);
 jest.mock('expo-background-task', () => jest.requireActual('./fake-background-tasks').backgroundTask);
 
 beforeEach(() =>
-  [phoneStorage, disk, photoLibrary, keychain, tray, scheduler].forEach((fake) => fake.reset()),
+  [phoneStorage, disk, photoLibrary, keychain, tray, scheduler, cookieJar].forEach((fake) => fake.reset()),
 );

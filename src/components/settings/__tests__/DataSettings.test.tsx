@@ -1,6 +1,7 @@
 import { aBackup } from '@test/app/backup-files';
 import { aBookmark, aHistory, anAlert, aRule, someBoards } from '@test/app/builders';
 import { connectRelay } from '@test/app/connect-relay';
+import { cookieJar } from '@test/app/fake-cookies';
 import { disk } from '@test/app/fake-file-system';
 import { phoneStorage } from '@test/app/fake-storage';
 import { renderInApp } from '@test/app/render-in-app';
@@ -43,6 +44,12 @@ async function backUp(choice: string) {
   await press(choice);
 }
 
+async function deleteAllData(outcome = /All data deleted/) {
+  await press(/^Delete all data/);
+  await press('Delete everything');
+  await screen.findByText(outcome);
+}
+
 it('acceptance 11: a backup saved to a folder brings everything back after deleting all data', async () => {
   const store = await showSettings();
   const before = selectUserData(store.getState());
@@ -50,9 +57,7 @@ it('acceptance 11: a backup saved to a folder brings everything back after delet
   await backUp('Save to a folder');
   await screen.findByText('Backup saved');
 
-  await press(/^Delete all data/);
-  await press('Delete everything');
-  await screen.findByText('All data deleted');
+  await deleteAllData();
   expect(store.getState()).toMatchObject({
     bookmarks: { items: [] },
     alerts: { history: [] },
@@ -110,10 +115,20 @@ it('shares a backup as a file, of which deleting all data leaves no copy', async
   await waitFor(() => expect(disk.shared).toHaveLength(2));
   expect(disk.files.size).toBe(1);
 
-  await press(/^Delete all data/);
-  await press('Delete everything');
-  await screen.findByText('All data deleted');
+  await deleteAllData();
   expect(disk.files.size).toBe(0);
+});
+
+it('says that all data is deleted only once the sites’ cookies are gone too', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await showSettings();
+  cookieJar.cookies = ['member=1'];
+  cookieJar.refusesWrites = true;
+  await deleteAllData(/Could not delete everything/);
+
+  cookieJar.refusesWrites = false;
+  await deleteAllData();
+  expect(cookieJar.cookies).toEqual([]);
 });
 
 it('clears history only once asked, and keeps what a backup would hold', async () => {
