@@ -57,3 +57,14 @@ test('Save keeps the focus when it refuses a rule', async ({ app, page }) => {
   await expect(page.getByText('Choose at least one source')).toBeVisible();
   await expect(button(page, 'Save alert')).toBeFocused();
 });
+
+test('Tab never lands in a tab that is not showing', async ({ app, page }) => {
+  await app.open('/settings');
+  await page.getByRole('tab', { name: 'Bookmarks' }).press('Enter');
+  await page.getByRole('heading', { name: 'Bookmarks', exact: true }).waitFor();
+
+  for (let presses = 0; presses < 10; presses++) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden="true"] :focus').count()).toBe(0);
+  }
+});
