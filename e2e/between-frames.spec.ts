@@ -58,6 +58,15 @@ test('the Quick menu’s tick moves once', async ({ app, page }) => {
   expect(await frames()).toEqual([1, 2, -1]);
 });
 
+test('the tab bar’s mark moves once', async ({ app, page }) => {
+  await app.open('/', { state });
+  const frames = await film(page, () => document.querySelector('[role=tab][aria-selected=true]')?.ariaLabel);
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await page.getByRole('heading', { name: 'Settings' }).waitFor();
+
+  expect(await frames()).toEqual(['Boards', 'Settings']);
+});
+
 test('the screen dims once for a sheet, with no blink as its backdrop takes over', async ({ app, page }) => {
   await app.open(`/board/${BOARD}`, { state });
   const frames = await film(page, () =>

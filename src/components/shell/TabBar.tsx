@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { selectUnreadAlertCount } from '@/lib/alerts/alerts-slice';
 import { useAppSelector } from '@/lib/store/hooks';
+import { useShownAhead } from '@/lib/use-shown-ahead';
 import { CONTENT_MAX_WIDTH, RADIUS } from '@/theme/measures';
 import { themedStyles } from '@/theme/use-theme';
 
@@ -18,9 +19,10 @@ interface Tab {
   selectedIcon: IconName;
 }
 
-interface TabButtonProps extends Tab, Pick<BottomTabBarProps, 'navigation'> {
+interface TabButtonProps extends Tab {
   isSelected: boolean;
   count: number;
+  onSelect: (route: string) => void;
 }
 
 const TABS: Tab[] = [
@@ -32,6 +34,7 @@ const TABS: Tab[] = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const unreadAlerts = useAppSelector(selectUnreadAlertCount);
+  const [selected, select] = useShownAhead<string>(state.routes[state.index]!.name, navigation.navigate);
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -39,9 +42,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         <TabButton
           key={tab.route}
           {...tab}
-          isSelected={state.routes[state.index]?.name === tab.route}
+          isSelected={selected === tab.route}
           count={tab.name === 'alerts' ? unreadAlerts : 0}
-          navigation={navigation}
+          onSelect={select}
         />
       ))}
     </View>
@@ -55,7 +58,7 @@ const TabButton = memo(function TabButton({
   selectedIcon,
   isSelected,
   count,
-  navigation,
+  onSelect,
 }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -66,7 +69,7 @@ const TabButton = memo(function TabButton({
       role="tab"
       aria-selected={isSelected}
       aria-label={count > 0 ? t('common.tabs.withUnread', { tab, count }) : tab}
-      onPress={() => navigation.navigate(route)}
+      onPress={() => onSelect(route)}
       style={styles.tab}
     >
       <Icon name={isSelected ? selectedIcon : icon} color={color} size={24} />
