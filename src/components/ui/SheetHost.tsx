@@ -66,13 +66,13 @@ export function SheetBackdrop({ style, ...rest }: BottomSheetBackdropProps): Rea
   const styles = useStyles();
   const hasArrived = useContext(StageContext) !== 'arriving';
   const setStage = useSetSheetStage();
-  const { animatedIndex } = rest;
+  const { animatedIndex, animatedPosition } = rest;
   const takeOver = (): void => setStage((stage) => (stage === 'arriving' ? 'open' : stage));
 
   useAnimatedReaction(
-    () => animatedIndex.get(),
-    (index, before) => {
-      if (!hasArrived && (index > NEARLY_UP || index < (before ?? index))) scheduleOnRN(takeOver);
+    () => ({ index: animatedIndex.get(), top: animatedPosition.get() }),
+    ({ index, top }, before) => {
+      if (!hasArrived && (index > NEARLY_UP || top > (before?.top ?? top))) scheduleOnRN(takeOver);
     },
   );
 

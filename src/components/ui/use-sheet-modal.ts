@@ -4,17 +4,18 @@ import { Keyboard } from 'react-native';
 
 import { useSetSheetStage } from './SheetHost';
 
-interface ModalProps extends Pick<BottomSheetModalProps, 'onChange' | 'onDismiss'> {
+interface ModalProps extends Pick<BottomSheetModalProps, 'onAnimate' | 'onChange' | 'onDismiss'> {
   ref: RefObject<BottomSheetModal | null>;
 }
 
 /**
- * Drives the library's modal from a flag. Dismissing one that is not presented would block it for good,
+ * Drives the library's modal from a flag. Dismissing one that is not drawn yet would block it for good,
  * and presenting one that is still sliding away does nothing, so each waits for its turn.
  */
 export function useSheetModal(isOpen: boolean, onClose: () => void): ModalProps {
   const ref = useRef<BottomSheetModal>(null);
   const phase = useRef<'closed' | 'open' | 'closing'>('closed');
+  const isDrawn = useRef(false);
   const [closings, countClosing] = useReducer((count: number) => count + 1, 0);
   const setStage = useSetSheetStage();
 
@@ -27,21 +28,27 @@ export function useSheetModal(isOpen: boolean, onClose: () => void): ModalProps 
   useEffect(() => {
     if (isOpen && phase.current === 'closed') {
       phase.current = 'open';
+      isDrawn.current = false;
       // A phone's keyboard would cover the sheet.
       Keyboard.dismiss();
       ref.current?.present();
     } else if (!isOpen && phase.current === 'open') {
       phase.current = 'closing';
-      ref.current?.dismiss();
+      if (isDrawn.current) ref.current?.dismiss();
     }
   }, [isOpen, closings]);
 
+  function onMove(index: number): void {
+    if (index < 0) return;
+    isDrawn.current = true;
+    if (phase.current === 'closing') ref.current?.dismiss();
+  }
+
   return {
     ref,
-    onChange(index) {
-      // A sheet that is dismissed before it has been measured opens all the same.
-      if (index >= 0 && phase.current === 'closing') ref.current?.dismiss();
-    },
+    onAnimate: (_from, to) => onMove(to),
+    // With reduced motion, there is no animation to hear of.
+    onChange: onMove,
     onDismiss() {
       const wasSwipedAway = phase.current === 'open';
       phase.current = 'closed';
