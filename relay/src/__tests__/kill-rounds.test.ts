@@ -73,6 +73,11 @@ describeOnBothDatabases('kill -9', (newDatabase, kind) => {
     await vi.waitFor(() => expect([...received].sort()).toEqual(expected), { timeout: 60_000 });
     running = false;
     await Promise.all(draining);
+    // The last kill may have fallen between an alert and its acknowledgement.
+    for (const device of devices) {
+      device.relayUrl = relays[0]!.url;
+      await drainOnce(device);
+    }
     await Promise.all(relays.map((relay) => relay.kill('SIGKILL')));
 
     const store = await openTestStore(database);
